@@ -1,0 +1,46 @@
+import { existsSync } from 'node:fs';
+import { userInfo } from 'node:os';
+import pg from 'pg';
+
+/** Where Debian's PostgreSQL keeps its socket, then Homebrew's and Postgres.app's. */
+const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
+
+/**
+ * The address of the database `name` on the server that `DATABASE_URL` names or, without that, on
+ * the one that `psql` would reach.
+ */
+export function localDatabaseUrl(name) {
+  const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
+  const socket = SOCKET_FOLDERS.find((folder) => existsSync(`${folder}/.s.PGSQL.${PGPORT}`));
+  const local = { host: PGHOST ?? socket ?? 'localhost', port: PGPORT, user: PGUSER };
+  const url = new URL(DATABASE_URL || `postgresql:///?${new URLSearchParams(local)}`);
+  url.pathname = `/${name}`;
+  return url.href;
+}
+
+/** Runs one statement on a connection of its own, and resolves to the rows. */
+export async function queryOnce(database, text, values) {
+  const client = new pg.Client({
+    connectionString: localDatabaseUrl(database),
+    connectionTimeoutMillis: 10_000,
+  });
+  await client.connect();
+  const { rows } = await client.query(text, values).finally(() => client.end());
+  return rows;
+}
+
+/** Resolves to whether the database had to be created. */
+export async function createDatabase(name) {
+  const found = await queryOnce('postgres', 'SELECT FROM pg_database WHERE datname = $1', [name]);
+  if (found.length > 0) return false;
+  // A server set up on a machine with no locale would otherwise make it SQL_ASCII.
+  await queryOnce(
+    'postgres',
+    `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`,
+  );
+  return true;
+}
+
+export async function dropDatabase(name) {
+  await queryOnce('postgres', `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`);
+}
