@@ -23,7 +23,7 @@ export function createHttpGate({ GATE_URL, GATE_TOKEN }, { timeoutMs = 10_000 } 
       signal: AbortSignal.timeout(timeoutMs),
     });
     const text = await response.text();
-    if (response.ok) return text;
+    if (method === 'DELETE' ? response.status === 204 : response.ok) return text;
     if (response.status === 404 && method !== 'PUT') return null;
     throw new Error(`The gate answered a ${method} with ${response.status}`);
   }

@@ -21,8 +21,19 @@ export function createSmtpMailer({ SMTP_URL, MAIL_FROM }, { timeoutMs = 8000 } =
   return {
     async send({ to, subject, text }) {
       // As a string, `to` would be parsed as a list of addresses.
-      await transport.sendMail({ to: { name: '', address: to }, subject, text });
+      await transport.sendMail({ to: { name: '', address: to }, subject, text }).catch(fail);
     },
     close: () => transport.close(),
   };
+}
+
+/**
+ * A server's refusal quotes the recipient, who must stay out of the log, so only its codes go on.
+ * `permanent` says that this mailbox will never take the message.
+ */
+function fail({ code, command, responseCode, response, message }) {
+  const quotesNobody = !response && code !== 'EENVELOPE';
+  const facts = [code, command, responseCode, quotesNobody && message].filter(Boolean).join(', ');
+  const permanent = command === 'RCPT TO' && responseCode >= 500;
+  throw Object.assign(new Error(`The e-mail was not sent (${facts})`), { permanent });
 }
