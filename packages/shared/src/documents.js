@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { clearable, idField, paragraphsField } from './fields.js';
-import { flatField } from './flats.js';
 import { MAX_LENGTH } from './limits.js';
 
 export const PROOF_TYPES = ['ownership', 'tenancy'];
@@ -8,7 +7,6 @@ export const PROOF_TYPES = ['ownership', 'tenancy'];
 export const newDocumentSchema = z.object({
   id: idField.optional(),
   type: z.enum(PROOF_TYPES),
-  unitLabel: clearable(flatField),
 });
 
 export const documentDecisionSchema = z

@@ -1,0 +1,31 @@
+-- `params` and `details` fill a translated sentence. They hold no person's name.
+create table notifications (
+  id uuid primary key default gen_random_uuid(),
+  seq bigint generated always as identity,
+  user_id uuid not null references users,
+  association_id uuid not null references associations,
+  actor_id uuid references users,
+  kind text not null,
+  ref_id uuid not null,
+  params jsonb not null,
+  created_at timestamptz not null,
+  read_at timestamptz,
+  mail_due_at timestamptz
+);
+create index on notifications (user_id, seq);
+create index on notifications (user_id) where read_at is null;
+create index on notifications (mail_due_at) where mail_due_at is not null;
+create index on notifications (created_at);
+
+create table history (
+  id uuid primary key default gen_random_uuid(),
+  seq bigint generated always as identity,
+  association_id uuid not null references associations,
+  membership_id uuid references memberships,
+  actor_id uuid references users,
+  action text not null,
+  details jsonb not null,
+  created_at timestamptz not null
+);
+create index on history (association_id, seq);
+create index on history (membership_id, seq);

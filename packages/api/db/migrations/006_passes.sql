@@ -1,0 +1,15 @@
+create table passes (
+  id uuid primary key,
+  seq bigint generated always as identity,
+  association_id uuid not null references associations,
+  membership_id uuid not null references memberships,
+  plate text collate "C",
+  guest_name text,
+  starts_at timestamptz not null,
+  ends_at timestamptz not null check (ends_at > starts_at),
+  revoked_at timestamptz,
+  created_at timestamptz not null
+);
+create index on passes (association_id, seq);
+create index on passes (membership_id, seq);
+create index on passes (association_id, ends_at) where revoked_at is null;
