@@ -1,0 +1,30 @@
+import { associationJson } from '../associations/queries.js';
+import { WAITING_JSON } from '../associations/summary.js';
+import { MEMBERSHIP_FIELDS } from '../members/directory.js';
+import { countUnreadSql } from '../notifications/queries.js';
+
+const HOME_JSON = `json_build_object(
+  'unread', ${countUnreadSql('m.user_id')},
+  'documentStatus', (
+    select status from documents where membership_id = m.id order by seq desc limit 1),
+  'plates', (
+    select json_build_object(
+      'total', count(*),
+      'recognised', count(*) filter (where g.gate_state = 'recognised'),
+      'notRecognised', count(*) filter (where g.gate_state = 'not_recognised'))
+    from plates p left join gate_plates g using (association_id, number)
+    where p.membership_id = m.id),
+  'waiting', case when m.role = 'admin' then ${WAITING_JSON} end)`;
+
+/** A user's live memberships, each with all that Home shows for it. */
+export const listHomes = (db, now, userId, { cursor, limit }) =>
+  db.rows(
+    `select m.seq as cursor, json_build_object(${MEMBERSHIP_FIELDS},
+       'association', ${associationJson(`m.status = 'pending'`)}, 'home', ${HOME_JSON}) as item
+     from memberships m
+     join associations a on a.id = m.association_id
+     left join subscriptions s on s.membership_id = m.id
+     where m.user_id = $2 and m.live and m.seq < $3
+     order by m.seq desc limit $4`,
+    [now, userId, cursor, limit + 1],
+  );

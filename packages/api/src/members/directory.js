@@ -1,0 +1,72 @@
+import { idField, typedField } from '@ograda/shared/fields';
+import { z } from 'zod';
+import { SUBSCRIPTION_JSON } from '../billing/subscription-sql.js';
+import { jsonPageOf } from '../lib/paging.js';
+import { readMemberSearch } from './search.js';
+import { CONTACT_REASON_LIST, FILTER_CONDITIONS } from './standing.js';
+
+/** The fields that every view of `memberships m` has, with `subscriptions s` joined. */
+export const MEMBERSHIP_FIELDS = `
+  'id', m.id, 'userId', m.user_id, 'associationId', m.association_id, 'role', m.role,
+  'status', m.status, 'unitLabel', m.unit_label, 'lastActiveAt', iso(m.last_active_at),
+  'createdAt', iso(m.created_at), 'subscription', ${SUBSCRIPTION_JSON}`;
+
+const MEMBER_FIELDS = `${MEMBERSHIP_FIELDS},
+  'user', json_build_object(
+    'id', u.id, 'name', u.name, 'phone', u.phone, 'hasAccount', u.has_account),
+  'plateNumbers', array(select number from plates where membership_id = m.id order by seq),
+  'contactReasons', ${CONTACT_REASON_LIST}`;
+
+const MEMBERS = `memberships m
+  join users u on u.id = m.user_id
+  left join subscriptions s on s.membership_id = m.id`;
+
+/** One member. Only an admin is shown who else lives in the flat. */
+export const readMember = (db, now, id, { isAdmin }) =>
+  db.value(
+    `select json_build_object(${MEMBER_FIELDS}, 'flatmates', array(
+       select json_build_object('id', mate.id, 'status', mate.status,
+         'name', (select name from users where id = mate.user_id))
+       from memberships mate
+       where $3 and mate.association_id = m.association_id and mate.flat_key = m.flat_key
+         and mate.live and mate.id <> m.id
+       order by mate.seq))
+     from ${MEMBERS} where m.id = $2`,
+    [now, id, isAdmin],
+  );
+
+const START = { id: '00000000-0000-0000-0000-000000000000', name: '' };
+
+const writeCursor = (idAndName) => Buffer.from(idAndName).toString('base64url');
+
+function readCursor(cursor) {
+  const idAndName = Buffer.from(cursor, 'base64url').toString();
+  const id = idField.safeParse(idAndName.slice(0, START.id.length)).data;
+  return id && !idAndName.includes('\0') ? { id, name: idAndName.slice(id.length) } : null;
+}
+
+export const memberCursorField = typedField(readCursor, 'invalid', z.string()).optional();
+
+const MATCHES_SEARCH = `
+  m.sort_name like all (array(
+    select '%' || regexp_replace(fold(word), '[%_\\\\]', '\\\\\\&', 'g') || '%'
+    from unnest($6::text[]) word))
+  or m.flat_key like $7
+  or ($8::text is not null and (select strpos(phone, $8) > 0 from users where id = m.user_id))
+  or m.id in (select membership_id from plates where association_id = $2 and strpos(number, $9) > 0)`;
+
+/** A page of an association's live members, by name. */
+export async function listMembers(db, now, associationId, { filter, q, cursor = START, limit }) {
+  const search = q && readMemberSearch(q);
+  const rows = await db.rows(
+    `select json_build_object(${MEMBER_FIELDS}) as item, m.id || m.sort_name as cursor
+     from ${MEMBERS}
+     where m.association_id = $2 and m.live and (m.sort_name, m.id) > ($3, $4)
+       and (${FILTER_CONDITIONS[filter] ?? true}) and (${search ? MATCHES_SEARCH : true})
+     order by m.sort_name, m.id limit $5`,
+    [now, associationId, cursor.name, cursor.id, limit + 1].concat(
+      search ? [search.nameWords, search.flatPattern, search.phonePart, search.platePart] : [],
+    ),
+  );
+  return jsonPageOf(rows, limit, writeCursor);
+}

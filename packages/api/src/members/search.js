@@ -1,0 +1,19 @@
+import { readFlat } from '@ograda/shared/flats';
+import { normalisePlate } from '@ograda/shared/plates';
+
+// Fewer characters than these are a flat's number, and would match half the plates and phones.
+const MIN_PLATE_PART = 3;
+const MIN_PHONE_PART = 4;
+
+/** What a search could mean as a name, a flat, a phone number and a plate; null where it cannot. */
+export function readMemberSearch(typed) {
+  const flatParts = Object.values(readFlat(typed));
+  const digits = /\p{L}/u.test(typed) ? '' : typed.replace(/\D/g, '');
+  const plate = normalisePlate(typed);
+  return {
+    nameWords: typed.match(/[^\s,.-]+/g) ?? [typed],
+    flatPattern: flatParts.some(Boolean) ? flatParts.map((part) => part || '%').join('/') : null,
+    phonePart: digits.length >= MIN_PHONE_PART ? digits.replace(/^00/, '') : null,
+    platePart: plate.length >= MIN_PLATE_PART ? plate : null,
+  };
+}

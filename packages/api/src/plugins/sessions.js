@@ -1,0 +1,47 @@
+import { idField } from '@ograda/shared/fields';
+import DataLoader from 'dataloader';
+import fp from 'fastify-plugin';
+import { findCallers } from '../auth/callers.js';
+import { touchSession } from '../auth/queries.js';
+import { digestOf } from '../lib/secrets.js';
+import { touchMembership } from '../members/queries.js';
+
+/**
+ * Finds out who is calling, and how they stand to the row that the route is about:
+ * - `request.caller`: `{ sessionId, userId, membershipId, isAdmin, isPending }`, or null
+ * - `request.subject`: `{ associationId, membershipId, isOwn }`
+ *
+ * Requests that arrive together share one query. Nothing is cached, so an ended session or
+ * membership is refused at once.
+ */
+export const sessionsPlugin = fp(async (app, { db, clock }) => {
+  const loaders = new Map();
+
+  function loaderFor(table) {
+    if (!loaders.has(table)) {
+      const load = (asked) => findCallers(db, clock.now(), table, asked);
+      loaders.set(table, new DataLoader(load, { cache: false, batchScheduleFn: setImmediate }));
+    }
+    return loaders.get(table);
+  }
+
+  app.decorateRequest('caller', null);
+  app.decorateRequest('subject', null);
+  app.decorateRequest('identify', async function identify(table, id) {
+    const token = /^Bearer (\S+)$/i.exec(this.headers.authorization)?.[1];
+    if (!token) return;
+
+    const subjectId = id && idField.safeParse(id).data;
+    const found = await loaderFor(table).load({ tokenHash: digestOf(token), subjectId });
+    this.caller = found?.caller ?? null;
+    this.subject = found?.subject ?? null;
+
+    if (found?.isSessionStale) await touchSession(db, clock.now(), this.caller.sessionId);
+    if (found?.isActivityStale) await touchMembership(db, clock.now(), this.caller.membershipId);
+  });
+
+  app.addHook('onRequest', async (request) => {
+    const { access } = request.routeOptions.config;
+    if (access && access.who !== 'anyone') await request.identify(access.table, request.params.id);
+  });
+});

@@ -1,0 +1,49 @@
+import closeWithGrace from 'close-with-grace';
+import { createAppleId } from './adapters/apple-id.js';
+import { createDiskFiles } from './adapters/files.js';
+import { createHttpGate } from './adapters/gate.js';
+import { createSmtpMailer } from './adapters/smtp.js';
+import { readConfig, SettingsError } from './config.js';
+import { systemClock } from './lib/clock.js';
+import { connectDatabase } from './lib/database.js';
+import { createLog } from './lib/log.js';
+import { migrateDatabase } from './lib/migrate.js';
+
+function readConfigOrExit() {
+  try {
+    return readConfig(process.env);
+  } catch (error) {
+    if (!(error instanceof SettingsError)) throw error;
+    console.error(error.message);
+    process.exit(1);
+  }
+}
+
+/**
+ * Runs a production process. `start` is handed the real outside world, and returns the function
+ * that stops it again on SIGTERM.
+ */
+export async function runWithServices(start) {
+  const config = readConfigOrExit();
+  const log = createLog(config);
+  await migrateDatabase(config, log);
+
+  const services = {
+    config,
+    log,
+    db: connectDatabase(config, log),
+    clock: systemClock,
+    mailer: createSmtpMailer(config),
+    gate: createHttpGate(config),
+    appleId: createAppleId(config),
+    files: createDiskFiles(config),
+  };
+  const stop = await start(services);
+
+  closeWithGrace({ delay: 25_000, logger: log }, async ({ err }) => {
+    if (err) log.error({ err }, 'stopping after an error');
+    await stop();
+    services.mailer.close();
+    await services.db.close();
+  });
+}
