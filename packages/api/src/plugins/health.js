@@ -4,7 +4,8 @@ import { refuseAsUnavailable } from '../lib/refusal.js';
 
 export async function healthPlugin(app, { db }) {
   app.get('/health', {
-    config: { access: allow.anyone },
+    // Phones probe it to learn whether they are online, and a whole block may share an address.
+    config: { access: allow.anyone, rateLimit: false },
     schema: {
       summary: 'Whether the server and its database answer',
       response: { 200: z.strictObject({ ok: z.literal(true) }) },

@@ -15,8 +15,7 @@ export const rateLimitPlugin = fp(async (app, { config }) => {
   const count = app.createRateLimit();
 
   app.addHook('onRequest', async (request) => {
-    // Phones probe it to learn whether they are online, and a whole block may share an address.
-    if (request.url === '/health') return;
+    if (request.routeOptions.config.rateLimit === false) return;
     const { isExceeded, ttlInSeconds } = await count(request);
     if (!isExceeded) return;
     throw new Refusal('too_many', {
