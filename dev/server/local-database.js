@@ -1,6 +1,8 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import pg from 'pg';
+import { adviceFor } from './database-advice.js';
+import { SetupError } from './setup-error.js';
 
 /** Where Debian's PostgreSQL keeps its socket, then Homebrew's and Postgres.app's. */
 const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
@@ -13,10 +15,15 @@ export function localDatabaseUrl(name) {
   const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
   const socket = SOCKET_FOLDERS.find((folder) => existsSync(`${folder}/.s.PGSQL.${PGPORT}`));
   const local = { host: PGHOST ?? socket ?? 'localhost', port: PGPORT, user: PGUSER };
-  const url = new URL(DATABASE_URL || `postgresql:///?${new URLSearchParams(local)}`);
-  url.pathname = `/${name}`;
-  return url.href;
+  const { server, query } = partsOf(DATABASE_URL || `postgresql:///?${new URLSearchParams(local)}`);
+  return `${server}/${name}${query}`;
 }
+
+export const databaseNameIn = (url) => partsOf(url).name;
+
+// `new URL()` refuses postgresql://user@/name?host=/folder, which PostgreSQL's clients accept.
+const partsOf = (url) =>
+  url.match(/^(?<server>.*?\/\/[^/?]*)?\/?(?<name>[^?]*)(?<query>.*)/).groups;
 
 /** Runs one statement on a connection of its own, and resolves to the rows. */
 export async function queryOnce(database, text, values) {
@@ -24,9 +31,15 @@ export async function queryOnce(database, text, values) {
     connectionString: localDatabaseUrl(database),
     connectionTimeoutMillis: 10_000,
   });
-  await client.connect();
-  const { rows } = await client.query(text, values).finally(() => client.end());
-  return rows;
+  try {
+    await client.connect();
+    return (await client.query(text, values)).rows;
+  } catch (error) {
+    const advice = adviceFor(error, client.user);
+    throw advice ? new SetupError(advice) : error;
+  } finally {
+    await client.end();
+  }
 }
 
 /** Resolves to whether the database had to be created. */

@@ -72,6 +72,7 @@ export function createTestGate(clock, memory = { answer: 'recognised', sites: {}
       delete siteOf(site).answers[plate];
     },
 
+    isConnected: (site) => siteOf(site).connected,
     setConnected(site, connected) {
       siteOf(site).connected = connected;
     },
