@@ -1,0 +1,24 @@
+import { readFile } from 'node:fs/promises';
+import proxy from '@fastify/http-proxy';
+import files from '@fastify/static';
+import Fastify from 'fastify';
+import { WEB_BUNDLE } from './build-web.js';
+
+/**
+ * Serves the app as deploy/Caddyfile does, and under its content security policy, so that a
+ * journey fails if the policy would break that screen in production.
+ */
+export async function startWebServer({ port, apiUrl }) {
+  const caddyfile = await readFile(new URL('../../deploy/Caddyfile', import.meta.url), 'utf8');
+  const [, policy] = caddyfile.match(/Content-Security-Policy "(.+)"/);
+
+  const server = Fastify({ forceCloseConnections: true });
+  server.addHook('onRequest', async (request, reply) => {
+    reply.header('content-security-policy', policy);
+  });
+  server.register(proxy, { prefix: '/api', upstream: apiUrl, websocket: true });
+  server.register(files, { root: WEB_BUNDLE });
+  server.setNotFoundHandler((request, reply) => reply.sendFile('index.html'));
+  await server.listen({ host: '127.0.0.1', port });
+  return server;
+}
