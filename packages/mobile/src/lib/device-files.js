@@ -1,0 +1,35 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { onSessionEnd } from './session';
+
+const A4_POINTS = { width: 595, height: 842 };
+
+const outbox = () => new Directory(Paths.cache, 'shared');
+
+onSessionEnd(() => outbox().exists && outbox().delete());
+
+export const sizeOfFile = async (uri) => new File(uri).size;
+
+/** React Native's FormData reads the file from its address. */
+export const asFormPart = async ({ uri, name, type }) => ({ uri, name, type });
+
+/** Opens bytes in the share sheet as a file. With `cache: false` it is deleted straight after. */
+export async function handOverFile(bytes, { name, type, cache = true }) {
+  const file = new File(outbox(), name);
+  file.create({ intermediates: true, overwrite: true });
+  try {
+    await file.write(bytes);
+    await shareAsync(file.uri, { mimeType: type, dialogTitle: name });
+  } finally {
+    if (!cache) file.delete();
+  }
+}
+
+export async function handOverPage(source, name) {
+  const { uri } = await printToFileAsync({ html: source, ...A4_POINTS });
+  const printed = new File(uri);
+  const bytes = await printed.bytes();
+  printed.delete();
+  await handOverFile(bytes, { name, type: 'application/pdf' });
+}

@@ -1,0 +1,3 @@
+// Only a browser has a page with a title and a language.
+export function setPageTitle() {}
+export function setPageLanguage() {}

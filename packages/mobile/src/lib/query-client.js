@@ -1,0 +1,66 @@
+import { focusManager, QueryCache, QueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { isTemporary } from './errors';
+import { onSessionEnd } from './session';
+import { toastError } from './toast';
+
+const GATHER_MS = 20;
+const LONGEST_WAIT_MS = 2000;
+
+export const queryClient = new QueryClient({
+  queryCache: new QueryCache({
+    // A screen with nothing to show has its own error state, and the Offline bar covers the rest.
+    onError(error, query) {
+      if (error.status >= 500 && query.state.data !== undefined) {
+        toastError(error, () => refreshEntities(['all']));
+      }
+    },
+  }),
+  defaultOptions: {
+    queries: { gcTime: Infinity, retry: (failures, error) => failures < 1 && isTemporary(error) },
+    // A write fails at once when offline, so that none goes out later by surprise.
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+onSessionEnd(() => queryClient.clear());
+
+export function watchForeground() {
+  const watch = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state === 'active'),
+  );
+  return () => watch.remove();
+}
+
+const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+
+async function refetchShowing(entities) {
+  const predicate = ({ meta }) =>
+    entities.has('all') || Boolean(meta?.entities?.some((entity) => entities.has(entity)));
+  // An answer that is already on its way may be from before the change.
+  await queryClient.cancelQueries({ predicate });
+  await new Promise((resolve) => {
+    const timer = setTimeout(resolve, LONGEST_WAIT_MS);
+    queryClient.invalidateQueries({ predicate }).then(() => resolve(clearTimeout(timer)));
+  });
+}
+
+let gathering = null;
+let lastRound = Promise.resolve();
+
+/**
+ * Refetches each query that names one of these in `meta.entities`, or every query for 'all'.
+ * A burst of changes shares one round. Resolves when the screens have the new data.
+ */
+export function refreshEntities(entities) {
+  if (!gathering) {
+    const round = (gathering = new Set());
+    lastRound = lastRound.then(async () => {
+      await pause(GATHER_MS);
+      gathering = null;
+      await refetchShowing(round);
+    });
+  }
+  entities.forEach((entity) => gathering.add(entity));
+  return lastRound;
+}

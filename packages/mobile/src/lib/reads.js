@@ -1,0 +1,35 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { api } from './api';
+
+/**
+ * GET `path`, fetched again whenever one of `entities` changes. Its key is `[path, params]`.
+ * `persist: false` keeps the answer off the device. Other options go to `useQuery`.
+ */
+export function useRead(path, { params = {}, entities, persist, ...options } = {}) {
+  return useQuery({
+    queryKey: [path, params],
+    queryFn: () => api.get(path, { params }),
+    meta: { entities, persist },
+    ...options,
+  });
+}
+
+const joinPages = ({ pages }) => ({ ...pages[0], items: pages.flatMap((page) => page.items) });
+
+/** The same for a list of `{ items, next }`. `data.items` holds every page loaded so far. */
+export function usePagedRead(
+  path,
+  { params = {}, entities, persist = !params.q, ...options } = {},
+) {
+  return useInfiniteQuery({
+    queryKey: [path, params, 'pages'],
+    queryFn: ({ pageParam }) => api.get(path, { params: { ...params, cursor: pageParam } }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.next,
+    select: joinPages,
+    // Rows stay while a search or filter loads, but never those of another association.
+    placeholderData: (rows, query) => (query?.queryKey[0] === path ? rows : undefined),
+    meta: { entities, persist },
+    ...options,
+  });
+}

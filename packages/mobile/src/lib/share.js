@@ -1,0 +1,35 @@
+import { setStringAsync } from 'expo-clipboard';
+import { Share } from 'react-native';
+import { api, FILE_TIMEOUT_MS } from './api';
+import { handOverFile, handOverPage } from './device-files';
+import { i18n } from './i18n';
+import { toastDone } from './toast';
+
+const asFileName = (name) => name.replace(/[^\p{L}\p{N}._]+/gu, '-');
+
+export async function copyText(text) {
+  await setStringAsync(text);
+  toastDone(i18n.t('copied'));
+}
+
+/** Opens a message in the share sheet, or copies it in a browser that has none. */
+export async function shareMessage(message) {
+  try {
+    await Share.share({ message });
+  } catch (error) {
+    if (error.name !== 'AbortError') await copyText(message);
+  }
+}
+
+/** Opens a file of the API in the share sheet; a browser downloads it. */
+export async function shareApiFile(path, { name, type, params, cache }) {
+  const body = await api.get(path, {
+    params,
+    responseType: 'arraybuffer',
+    timeout: FILE_TIMEOUT_MS,
+  });
+  await handOverFile(new Uint8Array(body), { name: asFileName(name), type, cache });
+}
+
+/** Opens an `html` template as an A4 PDF in the share sheet; a browser prints it. */
+export const shareAsPdf = (page, { name }) => handOverPage(String(page), asFileName(name));

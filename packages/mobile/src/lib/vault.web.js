@@ -1,0 +1,5 @@
+export const vault = {
+  read: async (key) => localStorage.getItem(key),
+  write: async (key, value) => localStorage.setItem(key, value),
+  erase: async (key) => localStorage.removeItem(key),
+};
