@@ -1,0 +1,18 @@
+import { View } from 'react-native';
+import { Text } from './Text';
+
+function initials(name) {
+  const letters = (name ?? '').split(/\s+/).flatMap((word) => word.match(/\p{L}/u) ?? []);
+  return [letters.shift(), letters.pop()].join('').toUpperCase();
+}
+
+export function Avatar({ name, large }) {
+  const size = large ? 'h-16 w-16' : 'h-11 w-11';
+  return (
+    <View aria-hidden className={`items-center justify-center rounded-full bg-accent-soft ${size}`}>
+      <Text variant={large ? 'heading' : 'strong'} tone="accent" allowFontScaling={false}>
+        {initials(name)}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+import { ScrollView, View } from 'react-native';
+import { useIsWide } from '../../theme';
+import { useSurface } from './surface';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/**
+ * One choice among `options` of `{ value, label, count? }`. `label` names the group.
+ * They wrap, or with `scroll` keep to one line that runs to a phone's edges.
+ */
+export function Chips({ label, options, value, onChange, scroll }) {
+  const isWide = useIsWide();
+  const restingFill = useSurface() === 'page' ? 'bg-card' : 'bg-sunken';
+  const wraps = !scroll || isWide;
+
+  const chips = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={`flex-row gap-2 ${wraps ? 'flex-wrap' : 'px-4 py-1'}`}
+    >
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            className={`min-h-11 min-w-11 items-center justify-center rounded-full px-4 ${chosen ? 'bg-ink' : restingFill}`}
+          >
+            <Text variant="strong" tone={chosen ? 'page' : 'ink'}>
+              {option.count == null ? option.label : `${option.label} · ${option.count}`}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+
+  if (wraps) return chips;
+  return (
+    <View className="-mx-4 -my-1">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        {chips}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+import { useColors } from '../../theme';
+import { Surface, useTone } from './surface';
+
+/** Each tone's fill, and the tone of what is drawn on it. */
+export const FILLS = {
+  neutral: ['bg-sunken', 'ink'],
+  accent: ['bg-accent-soft', 'accent'],
+  good: ['bg-good-soft', 'good'],
+  waiting: ['bg-waiting-soft', 'waiting'],
+  problem: ['bg-problem-soft', 'problem'],
+  brand: ['bg-brand', 'on-night'],
+};
+
+/** A lucide icon. It is decoration: the words beside it, or its button's label, say what it means. */
+export function Icon({ icon: Glyph, tone = 'ink', size = 20 }) {
+  const color = useColors()[useTone(tone)];
+  return (
+    <View aria-hidden>
+      <Glyph color={color} size={size} />
+    </View>
+  );
+}
+
+export function IconCircle({ icon, tone = 'neutral', large }) {
+  const [fill, ink] = FILLS[tone];
+  const size = large ? 'h-16 w-16' : 'h-11 w-11';
+  return (
+    <View className={`items-center justify-center rounded-full ${size} ${fill}`}>
+      <Surface value="card">
+        <Icon icon={icon} tone={ink} size={large ? 28 : 20} />
+      </Surface>
+    </View>
+  );
+}

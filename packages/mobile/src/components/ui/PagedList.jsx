@@ -1,0 +1,113 @@
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, FlatList, View } from 'react-native';
+import { useColors, useIsWide } from '../../theme';
+import { Button } from './Button';
+import { Hairline } from './Card';
+import { ListEndSpace } from './Screen';
+import { hasAnswer, QueryView } from './States';
+import { Surface } from './surface';
+import { TableHead, TableRow } from './Table';
+import { useRefreshControl } from './use-refresh';
+
+/** One row's slice of the card that the rows make together. */
+function Slice({ first, last, children }) {
+  return (
+    <View className={`bg-card ${first ? 'rounded-t-card' : ''} ${last ? 'rounded-b-card' : ''}`}>
+      {!first && <Hairline />}
+      <Surface value="card">{children}</Surface>
+    </View>
+  );
+}
+
+function NextPage({ query }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  if (query.isFetchingNextPage) {
+    return <ActivityIndicator aria-label={t('loading')} color={colors.muted} />;
+  }
+  if (!query.hasNextPage || query.isPaused) return null;
+  return <Button small variant="quiet" label={t('showMore')} onPress={query.fetchNextPage} />;
+}
+
+/**
+ * A `usePagedRead` as rows in a card, virtualised and loading on scroll, with all its states.
+ * It is the child of a `<Screen scroll={false}>`.
+ *
+ * @param {object} props
+ * @param {(item: object) => React.ReactNode} props.renderRow Usually a `Row`.
+ * @param {React.ReactNode} props.empty Shown when the list has no items.
+ * @param {React.ReactNode} [props.header] Search, chips or cards above the rows; `footer` is below.
+ * @param {{ label: string, flex?: number, render: Function }[]} [props.columns] A table, on a laptop.
+ * @param {(item: object) => string} [props.rowHref] Where a table's row leads; or use `onRowPress`.
+ * @param {object[]} [props.items] In place of the query's own, to add drafts for example.
+ */
+export function PagedList({
+  query,
+  items,
+  renderRow,
+  empty,
+  header,
+  footer,
+  columns,
+  rowHref,
+  onRowPress,
+}) {
+  const endSpace = useContext(ListEndSpace);
+  const refreshControl = useRefreshControl();
+  const isTable = useIsWide() && Boolean(columns);
+  const rows = items ?? (hasAnswer(query) ? query.data.items : []);
+  const hasHead = isTable && rows.length > 0;
+  const top = <View className={`gap-3 pt-1 ${header ? 'pb-3' : ''}`}>{header}</View>;
+
+  const renderItem = ({ item, index }) => (
+    <Slice first={index === 0 && !hasHead} last={index === rows.length - 1}>
+      {isTable ? (
+        <TableRow item={item} columns={columns} href={rowHref?.(item)} onPress={onRowPress} />
+      ) : (
+        renderRow(item)
+      )}
+    </Slice>
+  );
+
+  function loadMore() {
+    if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
+  }
+
+  return (
+    <View className="flex-1">
+      {isTable && top}
+      <View role={hasHead ? 'table' : undefined} className="-mx-4 flex-1">
+        {hasHead && <TableHead columns={columns} />}
+        <FlatList
+          data={rows}
+          renderItem={renderItem}
+          initialNumToRender={12}
+          maxToRenderPerBatch={4}
+          windowSize={7}
+          onEndReached={loadMore}
+          onEndReachedThreshold={2}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: endSpace }}
+          ListHeaderComponent={isTable ? null : top}
+          ListEmptyComponent={
+            <View>
+              <QueryView query={query}>{() => empty}</QueryView>
+            </View>
+          }
+          ListFooterComponent={
+            (footer || query.hasNextPage) && (
+              <View role={hasHead ? 'row' : undefined}>
+                <View role={hasHead ? 'cell' : undefined} className="gap-3 pt-3">
+                  <NextPage query={query} />
+                  {footer}
+                </View>
+              </View>
+            )
+          }
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,80 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Copy from 'lucide-react-native/icons/copy';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { copyText } from '../../lib/share';
+import { useColors } from '../../theme';
+import { IconButton } from './Button';
+import { Icon, IconCircle } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { usePress } from './use-press';
+
+/**
+ * A line of a card. From the left: `icon` (tinted by `tone`) or `leading`; `caption`, `title`,
+ * `detail` and children, one under another; `value`; `mark`; `trailing`. With `href` or `onPress`
+ * it can be pressed, and its mark is a chevron. `trailing` lies outside that, so it can be a button.
+ */
+export function Row({
+  icon,
+  tone,
+  leading,
+  caption,
+  title,
+  detail,
+  value,
+  trailing,
+  href,
+  onPress,
+  mark = (href || onPress) && !trailing ? ChevronRight : null,
+  children,
+  ...props
+}) {
+  const colors = useColors();
+  const [press, working] = usePress(onPress);
+  const [Box, action] = href || onPress ? [Touchable, { href, onPress: press }] : [View];
+
+  return (
+    <View className="flex-row items-center">
+      <Box
+        className="min-h-13 flex-1 flex-row items-center gap-3 rounded-card px-4 py-3"
+        {...action}
+        {...props}
+      >
+        {icon ? <IconCircle icon={icon} tone={tone} /> : leading}
+        <View className="flex-1">
+          {caption ? <Text variant="detail">{caption}</Text> : null}
+          {title ? <Text variant="row">{title}</Text> : null}
+          {detail ? <Text variant="detail">{detail}</Text> : null}
+          {children ? <View className="gap-1.5 pt-1">{children}</View> : null}
+        </View>
+        {value != null && (
+          <Text variant="detail" className="max-w-[40%] text-right">
+            {value}
+          </Text>
+        )}
+        {working && <ActivityIndicator aria-hidden color={colors.muted} />}
+        {!working && mark && <Icon icon={mark} />}
+      </Box>
+      {trailing ? <View className="-ml-1 flex-row items-center gap-2 pr-4">{trailing}</View> : null}
+    </View>
+  );
+}
+
+/** A value with a button that copies it. `copy` is what is copied, if not the value as shown. */
+export function CopyRow({ label, value, copy = value }) {
+  const { t } = useTranslation();
+  return (
+    <Row
+      caption={label}
+      title={value}
+      trailing={
+        <IconButton
+          icon={Copy}
+          label={t('copyNamed', { name: label })}
+          onPress={() => copyText(String(copy))}
+        />
+      }
+    />
+  );
+}

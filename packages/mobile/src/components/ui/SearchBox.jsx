@@ -1,0 +1,50 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from './Button';
+import { Input } from './Field';
+import { Icon } from './Icon';
+
+const TYPING_PAUSE_MS = 200;
+
+/** Keeps its own text. Calls `onSearch(text)` when typing pauses, and `onSubmit(text)` on Enter. */
+export function SearchBox({ label, defaultValue = '', onSearch, onSubmit, ...props }) {
+  const { t } = useTranslation();
+  const [text, setText] = useState(defaultValue);
+  const timer = useRef(null);
+  useEffect(() => () => clearTimeout(timer.current), []);
+
+  function change(typed) {
+    setText(typed);
+    clearTimeout(timer.current);
+    timer.current = setTimeout(() => onSearch?.(typed.trim()), typed ? TYPING_PAUSE_MS : 0);
+  }
+
+  return (
+    <View className="w-full max-w-page justify-center">
+      <Input
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        enterKeyHint="search"
+        autoCorrect={false}
+        maxLength={120}
+        value={text}
+        onChangeText={change}
+        onSubmitEditing={() => onSubmit?.(text.trim())}
+        className="pl-11 pr-11"
+        {...props}
+      />
+      <View className="pointer-events-none absolute left-4">
+        <Icon icon={Search} tone="muted" size={18} />
+      </View>
+      {text !== '' && (
+        <View className="absolute right-0.5">
+          <IconButton variant="bare" icon={X} label={t('clear')} onPress={() => change('')} />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { handToastDown } from '../../lib/toast';
+import { Button, IconButton } from './Button';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+// Presses go through it, so that it never holds up the next step.
+function Done({ text }) {
+  return (
+    <View className="pointer-events-none w-full max-w-sheet items-center px-4">
+      <Card dark flush role="alert" className="max-w-full flex-row items-center gap-2 px-4 py-3">
+        <Icon icon={Check} size={18} />
+        <Text variant="strong" className="shrink">
+          {text}
+        </Text>
+      </Card>
+    </View>
+  );
+}
+
+function Problem({ text, retry }) {
+  const { t } = useTranslation();
+
+  function tryAgain() {
+    Toast.hide();
+    retry();
+  }
+
+  return (
+    <View className="w-full max-w-sheet px-4">
+      <Card dark flush role="alert" className="min-h-14 flex-row items-center gap-3 py-2 pl-4 pr-2">
+        <Icon icon={TriangleAlert} />
+        <Text variant="strong" className="flex-1">
+          {text}
+        </Text>
+        {retry ? (
+          <Button small variant="plain" label={t('retry')} onPress={tryAgain} />
+        ) : (
+          <IconButton variant="bare" icon={X} label={t('dismiss')} onPress={() => Toast.hide()} />
+        )}
+      </Card>
+    </View>
+  );
+}
+
+const LAYOUTS = {
+  message: ({ isVisible, props }) =>
+    isVisible && (props.problem ? <Problem {...props} /> : <Done {...props} />),
+};
+
+export function Toasts() {
+  const { top } = useSafeAreaInsets();
+  useEffect(() => handToastDown, []);
+  return <Toast type="message" config={LAYOUTS} topOffset={top + 12} />;
+}
