@@ -1,0 +1,16 @@
+import { ExpoRoot } from 'expo-router';
+import { ServicesProvider } from '../../packages/mobile/src/contexts/Services';
+import { pollingPushChannel } from './push-channel';
+
+const routes = require.context('../../packages/mobile/app', true, /\.jsx$/);
+
+const standIns = { pushChannel: pollingPushChannel };
+
+/** The app as it ships, with the stand-ins handed in. */
+export function DevApp() {
+  return (
+    <ServicesProvider value={standIns}>
+      <ExpoRoot context={routes} />
+    </ServicesProvider>
+  );
+}

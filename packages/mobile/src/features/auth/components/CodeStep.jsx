@@ -1,0 +1,91 @@
+import { SIGN_IN_CODE_LENGTH } from '@ograda/shared/accounts';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, CodeBoxes, FieldFrame } from '../../../components/ui';
+import { toastDone } from '../../../lib/toast';
+import { useCodeSignIn, useRequestCode } from '../api';
+import { Step } from './Step';
+
+const RESEND_AFTER_SECONDS = 30;
+
+function ResendButton({ email, onSent }) {
+  const { t } = useTranslation('auth');
+  const [seconds, setSeconds] = useState(RESEND_AFTER_SECONDS);
+  const request = useRequestCode({
+    onSuccess() {
+      setSeconds(RESEND_AFTER_SECONDS);
+      toastDone(t('code.resent'));
+      onSent();
+    },
+  });
+
+  useEffect(() => {
+    const timer = setInterval(() => setSeconds((left) => Math.max(0, left - 1)), 1000);
+    return () => clearInterval(timer);
+  }, []);
+
+  return (
+    <Button
+      small
+      variant="quiet"
+      label={seconds > 0 ? t('code.resendIn', { seconds }) : t('code.resend')}
+      disabled={seconds > 0}
+      onPress={() => request.run({ email })}
+    />
+  );
+}
+
+export function CodeStep({ email, onBack }) {
+  const { t } = useTranslation('auth');
+  const [code, setCode] = useState('');
+  const [error, setError] = useState(null);
+  const [round, setRound] = useState(0);
+
+  function emptyBoxes(reason) {
+    setCode('');
+    setError(reason && { message: reason });
+    setRound((last) => last + 1);
+  }
+
+  const signIn = useCodeSignIn({
+    onError(failure) {
+      if (failure.status !== 400) return false;
+      emptyBoxes('sign_in_code_wrong');
+      return true;
+    },
+  });
+
+  function submit(typed) {
+    if (typed.length === SIGN_IN_CODE_LENGTH) signIn.run({ email, code: typed });
+    else setError({ message: 'sign_in_code_short' });
+  }
+
+  function change(typed) {
+    setCode(typed);
+    setError(null);
+    if (typed.length === SIGN_IN_CODE_LENGTH) submit(typed);
+  }
+
+  return (
+    <Step title={t('code.title')} text={t('code.text', { email })}>
+      <FieldFrame label={t('code.label')} error={error}>
+        <CodeBoxes
+          key={round}
+          autoFocus
+          autoComplete="one-time-code"
+          inputMode="numeric"
+          label={t('code.label')}
+          length={SIGN_IN_CODE_LENGTH}
+          invalid={Boolean(error)}
+          onChange={change}
+        />
+      </FieldFrame>
+      <Button label={t('code.submit')} busy={signIn.isPending} onPress={() => submit(code)} />
+      <View>
+        <ResendButton email={email} onSent={() => emptyBoxes(null)} />
+        <Button small variant="quiet" label={t('otherAddress')} onPress={onBack} />
+      </View>
+    </Step>
+  );
+}

@@ -1,0 +1,68 @@
+import { usePathname, useSegments } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Brand, Icon, Text, Touchable } from '../../../components/ui';
+import { useMembership } from '../../../contexts/Membership';
+import { AssociationPicker } from '../../home/components/AssociationPicker';
+import { Bell } from '../../notifications/components/Bell';
+import { ADMIN_PLACES, placeAt, TAB_PLACES, wayToTabs } from '../places';
+
+function Links({ label, places, current, via }) {
+  const { t } = useTranslation();
+  return (
+    <View role="group" aria-label={label}>
+      {label && (
+        <Text variant="label" className="px-3.5 pb-2">
+          {label}
+        </Text>
+      )}
+      {places.map((place) => {
+        const isCurrent = place === current;
+        const tone = isCurrent ? 'on-accent' : 'ink';
+        return (
+          <Touchable
+            key={place.href}
+            href={place.href}
+            via={via}
+            aria-current={isCurrent ? 'page' : undefined}
+            className={`min-h-11 flex-row items-center gap-3 rounded-full px-3.5 ${isCurrent ? 'bg-accent' : 'bg-card web:hover:bg-page'}`}
+          >
+            <Icon icon={place.icon} tone={tone} />
+            <Text tone={tone} className="shrink">
+              {t(`places.${place.name}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function Sidebar() {
+  const { t } = useTranslation();
+  const { top, left } = useSafeAreaInsets();
+  const { membership, view } = useMembership();
+  const showsAdmin = view === 'admin';
+  const current = placeAt(usePathname(), [...TAB_PLACES, ...ADMIN_PLACES]);
+  const via = wayToTabs(useSegments());
+
+  return (
+    <View role="navigation" style={{ paddingTop: top, paddingLeft: left }} className="bg-card">
+      <ScrollView contentContainerClassName="w-64 gap-4 px-3.5 py-5">
+        <View className="flex-row items-center justify-between pl-2.5">
+          <Brand />
+          <Bell />
+        </View>
+        {membership && <AssociationPicker compact />}
+        {showsAdmin && <Links label={t('places.admin')} places={ADMIN_PLACES} current={current} />}
+        <Links
+          label={showsAdmin ? t('places.myHome') : undefined}
+          places={TAB_PLACES}
+          current={current}
+          via={via}
+        />
+      </ScrollView>
+    </View>
+  );
+}

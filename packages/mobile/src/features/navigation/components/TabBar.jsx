@@ -1,0 +1,58 @@
+import { usePathname, useSegments } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, TabBarSpace, Text, Touchable } from '../../../components/ui';
+import { useColors, useIsWide } from '../../../theme';
+import { placeAt, TAB_PLACES, wayToTabs } from '../places';
+
+const BAR_HEIGHT = 66;
+
+function TabBar({ bottom }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const current = placeAt(usePathname(), TAB_PLACES);
+  const via = wayToTabs(useSegments());
+
+  return (
+    <View style={{ bottom }} className="absolute w-full max-w-sheet self-center px-1.5 phone:px-4">
+      <View
+        role="navigation"
+        style={{ height: BAR_HEIGHT, boxShadow: `0 6px 24px ${colors.shadow}` }}
+        className="flex-row rounded-full bg-card p-1.5"
+      >
+        {TAB_PLACES.map((place) => {
+          const isCurrent = place === current;
+          const tone = isCurrent ? 'on-accent' : 'ink';
+          return (
+            <Touchable
+              key={place.href}
+              href={place.href}
+              via={via}
+              aria-current={isCurrent ? 'page' : undefined}
+              accessibilityState={{ selected: isCurrent }}
+              className={`min-w-11 flex-auto items-center justify-center gap-0.5 rounded-full ${isCurrent ? 'bg-accent px-1.5 phone:px-0' : 'bg-card'}`}
+            >
+              <Icon icon={place.icon} tone={tone} size={21} />
+              <Text variant="tab" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
+                {t(`places.${place.name}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+/** Floats the tab bar over a navigator's screens, where there is no sidebar. */
+export function UnderTabBar({ children }) {
+  const isWide = useIsWide();
+  const bottom = Math.max(useSafeAreaInsets().bottom, 12);
+  return (
+    <View className="flex-1">
+      <TabBarSpace value={isWide ? 0 : bottom + BAR_HEIGHT}>{children}</TabBarSpace>
+      {!isWide && <TabBar bottom={bottom} />}
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { api } from '../../lib/api';
+import { useOnline } from '../../lib/connection';
+import { refreshEntities } from '../../lib/query-client';
+import { useRead } from '../../lib/reads';
+import { rememberUser, useUser } from '../../lib/session';
+import { useWrite } from '../../lib/writes';
+
+const changeUser = (changes) => api.patch('/me', changes).then(rememberUser);
+
+export const useChangeUser = (options) => useWrite({ send: changeUser, ...options });
+
+export const useLeaveAssociation = (options) =>
+  useWrite({
+    send: (membershipId) => api.delete(`/memberships/${membershipId}`),
+    entities: ['membership'],
+    ...options,
+  });
+
+/** The user, with what they changed on another device. */
+export function useFreshUser() {
+  const { data } = useRead('/me', { persist: false, gcTime: 0 });
+  useEffect(() => {
+    if (data) rememberUser(data);
+  }, [data]);
+  return useUser();
+}
+
+/** Keeps `User.locale`, in which e-mails and notifications are written, on the app's language. */
+export function useLocaleOnAccount({ locale }) {
+  const { language } = useTranslation().i18n;
+  const online = useOnline();
+
+  useEffect(() => {
+    if (!online || locale === language) return;
+    // A failure is made good at the next start or reconnect.
+    changeUser({ locale: language }).then(
+      () => refreshEntities(['notification']),
+      () => {},
+    );
+  }, [online, locale, language]);
+}

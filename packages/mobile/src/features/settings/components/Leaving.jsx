@@ -1,0 +1,46 @@
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { askToConfirm, Row } from '../../../components/ui';
+import { signOutHere } from '../../auth/api';
+import { useLeaveAssociation } from '../api';
+
+export function LeaveRow({ membership: { id, association } }) {
+  const { t } = useTranslation('settings');
+  const leave = useLeaveAssociation({ onSuccess: () => router.navigate('/') });
+
+  async function askToLeave() {
+    const confirmed = await askToConfirm({
+      title: t('leave.question', { name: association.name }),
+      text: t('leave.text'),
+      action: t('leave.action'),
+    });
+    if (confirmed) await leave.run(id);
+  }
+
+  return (
+    <Row
+      icon={DoorOpen}
+      tone="problem"
+      title={t('leave.action')}
+      detail={association.name}
+      onPress={askToLeave}
+    />
+  );
+}
+
+export function SignOutRow() {
+  const { t } = useTranslation('settings');
+
+  async function askToSignOut() {
+    const confirmed = await askToConfirm({
+      title: t('signOut.question'),
+      text: t('signOut.text'),
+      action: t('signOut.action'),
+    });
+    if (confirmed) await signOutHere();
+  }
+
+  return <Row icon={LogOut} title={t('signOut.action')} onPress={askToSignOut} />;
+}
