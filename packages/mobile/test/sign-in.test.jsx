@@ -1,0 +1,74 @@
+import { signInAsync } from 'expo-apple-authentication';
+import { getItemAsync } from 'expo-secure-store';
+import { Platform } from 'react-native';
+import { fireEvent, openApp, screen, settle, USER } from './support/app';
+
+jest.mock('expo-apple-authentication', () => ({
+  ...jest.requireActual('expo-apple-authentication'),
+  AppleAuthenticationButton: 'AppleButton',
+  signInAsync: jest.fn(),
+}));
+
+const SESSION = { token: 'new-token', user: USER };
+
+test('a code that the phone fills in signs in, and the link that started the app opens', async () => {
+  const app = await openApp('/settings', {
+    user: null,
+    answers: { 'POST /auth/code': null, 'POST /auth/verify': SESSION },
+  });
+  fireEvent.changeText(screen.getByLabelText('E-mail address'), ' Ioana@Example.com ');
+  fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+
+  const [box] = await screen.findAllByLabelText('6-digit code');
+  fireEvent(box, 'change', { nativeEvent: { text: '481516' } });
+  fireEvent.changeText(box, '481516');
+
+  expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+  expect(app.requests.filter(({ route }) => route === 'POST /auth/verify')).toMatchObject([
+    { body: { email: 'ioana@example.com', code: '481516' } },
+  ]);
+  expect(JSON.parse(await getItemAsync('ograda.session'))).toEqual(SESSION);
+});
+
+test('a keychain that cannot be read leads to Sign in', async () => {
+  getItemAsync.mockRejectedValueOnce(new Error('Could not decrypt'));
+  await openApp('/');
+  expect(screen.getByRole('heading', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+if (Platform.OS === 'ios') {
+  test("Apple's token goes to the API with its nonce and the name", async () => {
+    signInAsync.mockResolvedValue({
+      identityToken: 'signed',
+      authorizationCode: 'once',
+      fullName: { givenName: 'Ioana', familyName: 'Pop' },
+    });
+    const app = await openApp('/', { user: null, answers: { 'POST /auth/apple': SESSION } });
+    fireEvent.press(screen.getByTestId('apple-sign-in'));
+
+    expect(await screen.findByText('Teilor Residence')).toBeOnTheScreen();
+    const [{ nonce }] = signInAsync.mock.lastCall;
+    expect(app.requests[0].body).toEqual({
+      identityToken: 'signed',
+      authorizationCode: 'once',
+      name: 'Ioana Pop',
+      nonce,
+    });
+  });
+
+  test.each([
+    ['ERR_REQUEST_CANCELED', 0],
+    ['ERR_REQUEST_FAILED', 1],
+  ])("Apple's %s shows %i messages", async (code, messages) => {
+    signInAsync.mockRejectedValue({ code });
+    await openApp('/', { user: null });
+    fireEvent.press(screen.getByTestId('apple-sign-in'));
+    await settle();
+    expect(screen.queryAllByText(/Apple didn’t work/)).toHaveLength(messages);
+  });
+} else {
+  test('Android is not offered Apple', async () => {
+    await openApp('/', { user: null });
+    expect(screen.queryByTestId('apple-sign-in')).toBeNull();
+  });
+}

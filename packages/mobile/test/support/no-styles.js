@@ -1,0 +1,1 @@
+// Under Jest, `className` stays a plain prop.
