@@ -1,0 +1,20 @@
+import { NOW } from '../lib/clock.js';
+
+/** Whether an admin has to enter the association's plates into its barrier by hand. */
+export const manualGateSql = (associationId) =>
+  `exists (select from gate_sites site where site.association_id = ${associationId} and site.manual)`;
+
+/** When the plate of a row of `passes` has to be at the gate. */
+export const passNeededFromSql = (pass) => `(${pass}.starts_at - interval '5 minutes')`;
+
+/** Whether a row of `passes` keeps its plate at the gate. An admin's hand needs all the notice. */
+export const passAtGateSql = (pass, isManual = manualGateSql(`${pass}.association_id`)) => `(
+  ${pass}.revoked_at is null and ${pass}.ends_at > ${NOW}
+  and (${passNeededFromSql(pass)} <= ${NOW} or ${isManual}))`;
+
+/** The label of a row of `passes`, or null while its plate is not due at the gate. */
+export const passGateStateSql = (pass) => `
+  case when ${passAtGateSql(pass)} then coalesce((
+    select label.gate_state from gate_plates label
+    where label.association_id = ${pass}.association_id and label.number = ${pass}.plate
+  ), 'checking') end`;
