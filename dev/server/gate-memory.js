@@ -14,10 +14,12 @@ export async function readGateMemory(folder) {
 /** Saves `memory` whenever it has changed. The function returned saves it one last time. */
 export function keepGateMemory(folder, memory) {
   let saved;
-  async function save() {
+  let writing = Promise.resolve();
+  function save() {
     const text = JSON.stringify(memory);
-    if (text !== saved) await diskAt(folder).write(FILE, text);
+    if (text !== saved) writing = writing.then(() => diskAt(folder).write(FILE, text));
     saved = text;
+    return writing;
   }
 
   const timer = setInterval(save, 500);

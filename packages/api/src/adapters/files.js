@@ -1,6 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, resolve, sep } from 'node:path';
+
+const partialOf = (file) => `${file}.partial`;
 
 /** Proofs and photos, in the folder that `FILES_DIR` names. Paths are relative to it. */
 export function createDiskFiles({ FILES_DIR }) {
@@ -16,7 +17,7 @@ export function createDiskFiles({ FILES_DIR }) {
     /** Once this resolves the whole file survives a power cut; until then, none of it shows. */
     async write(path, buffer) {
       const file = locate(path);
-      const partial = `${file}.${randomUUID()}.partial`;
+      const partial = partialOf(file);
       const firstCreated = await mkdir(dirname(file), { recursive: true, mode: 0o700 });
       try {
         await writeFile(partial, buffer, { mode: 0o600, flush: true });
@@ -39,7 +40,9 @@ export function createDiskFiles({ FILES_DIR }) {
       }
     },
 
+    /** Also removes what a process left of the file if it died while writing it. */
     async remove(path) {
+      await rm(partialOf(locate(path)), { force: true });
       await rm(locate(path), { force: true });
     },
   };

@@ -33,6 +33,12 @@ test('a write that fails leaves nothing behind', async () => {
   assert.deepEqual(await readdir(join(FILES_DIR, 'c')), ['taken']);
 });
 
+test('removing a file takes along the half that a killed process wrote', async () => {
+  await files.write('d/deed.pdf.partial', Buffer.from('de'));
+  await files.remove('d/deed.pdf');
+  assert.deepEqual(await readdir(join(FILES_DIR, 'd')), []);
+});
+
 test('no path leads out of the folder', async () => {
   for (const path of ['../beside', '../files-too/beside', join(scratch, 'beside'), '']) {
     await assert.rejects(files.write(path, Buffer.from('x')), /outside/);
