@@ -10,6 +10,7 @@ import {
   useDevicePermission,
 } from '../../src/features/notifications/components/Permission';
 import { useOpenNotification } from '../../src/features/notifications/use-open';
+import { useFreshUser } from '../../src/features/settings/api';
 
 export default function NotificationList() {
   const { t } = useTranslation('notifications');
@@ -18,6 +19,8 @@ export default function NotificationList() {
   const readAll = useReadAllNotifications();
   const open = useOpenNotification();
   const canOffer = useDevicePermission().data === 'undetermined';
+  // They are worded in the account's language, which another device may have changed.
+  useFreshUser();
   const unread = list.data?.unread;
 
   return (

@@ -11,6 +11,12 @@ onSessionEnd(() => outbox().exists && outbox().delete());
 
 export const sizeOfFile = async (uri) => new File(uri).size;
 
+/** Deletes the app's own copy of a picked file. */
+export function forgetFile(uri) {
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}
+
 /** React Native's FormData reads the file from its address. */
 export const asFormPart = async ({ uri, name, type }) => ({ uri, name, type });
 

@@ -2,6 +2,8 @@ const readBlob = async (uri) => (await fetch(uri)).blob();
 
 export const sizeOfFile = async (uri) => (await readBlob(uri)).size;
 
+export const forgetFile = (uri) => URL.revokeObjectURL(uri);
+
 export const asFormPart = async ({ uri, name, type }) =>
   new File([await readBlob(uri)], name, { type });
 

@@ -2,7 +2,7 @@ import { MAX_FILE_BYTES, MAX_PICTURE_EDGE } from '@ograda/shared/limits';
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { sizeOfFile } from './device-files';
+import { forgetFile, sizeOfFile } from './device-files';
 import { AppError } from './errors';
 
 /** @typedef {{ uri: string, name: string, type: string, size: number }} PickedFile */
@@ -23,6 +23,7 @@ async function asSmallJpeg(source) {
 
   let photo;
   for (const { edge, compress } of PHOTO_STEPS) {
+    if (photo) forgetFile(photo.uri);
     const scaled = await ImageManipulator.manipulate(source)
       .resize({ [longSide]: Math.min(edge, length) })
       .renderAsync();
@@ -31,6 +32,7 @@ async function asSmallJpeg(source) {
     photo = { uri, name: 'photo.jpg', type: 'image/jpeg', size: await sizeOfFile(uri) };
     if (photo.size < PHOTO_BYTES) break;
   }
+  forgetFile(source);
   return photo;
 }
 

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useIsWide } from '../../theme';
 import { useSurface } from './surface';
@@ -13,6 +14,12 @@ export function Chips({ label, options, value, onChange, scroll }) {
   const restingFill = useSurface() === 'page' ? 'bg-card' : 'bg-sunken';
   const wraps = !scroll || isWide;
 
+  const scroller = useRef(null);
+
+  // Part of the chip before it stays in view, to show that the line scrolls.
+  const reveal = ({ nativeEvent: { layout } }) =>
+    scroller.current?.scrollTo({ x: Math.max(0, layout.x - 120), animated: false });
+
   const chips = (
     <View
       role="radiogroup"
@@ -26,6 +33,7 @@ export function Chips({ label, options, value, onChange, scroll }) {
             key={String(option.value)}
             role="radio"
             aria-checked={chosen}
+            onLayout={(event) => chosen && reveal(event)}
             onPress={() => onChange(option.value)}
             className={`min-h-11 min-w-11 items-center justify-center rounded-full px-4 ${chosen ? 'bg-ink' : restingFill}`}
           >
@@ -42,6 +50,7 @@ export function Chips({ label, options, value, onChange, scroll }) {
   return (
     <View className="-mx-4 -my-1">
       <ScrollView
+        ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

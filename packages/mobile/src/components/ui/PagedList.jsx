@@ -1,10 +1,10 @@
-import { useContext } from 'react';
+import { useContext, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, View } from 'react-native';
 import { useColors, useIsWide } from '../../theme';
 import { Button } from './Button';
 import { Hairline } from './Card';
-import { ListEndSpace } from './Screen';
+import { GUTTER, ListEndSpace } from './Screen';
 import { hasAnswer, QueryView } from './States';
 import { Surface } from './surface';
 import { TableHead, TableRow } from './Table';
@@ -58,12 +58,19 @@ export function PagedList({
   const isTable = useIsWide() && Boolean(columns);
   const rows = items ?? (hasAnswer(query) ? query.data.items : []);
   const hasHead = isTable && rows.length > 0;
-  const top = <View className={`gap-3 pt-1 ${header ? 'pb-3' : ''}`}>{header}</View>;
+  const tableId = useId();
+  const rowId = (index) => tableId + index;
 
   const renderItem = ({ item, index }) => (
     <Slice first={index === 0 && !hasHead} last={index === rows.length - 1}>
       {isTable ? (
-        <TableRow item={item} columns={columns} href={rowHref?.(item)} onPress={onRowPress} />
+        <TableRow
+          id={rowId(index)}
+          item={item}
+          columns={columns}
+          href={rowHref?.(item)}
+          onPress={onRowPress}
+        />
       ) : (
         renderRow(item)
       )}
@@ -75,39 +82,35 @@ export function PagedList({
   }
 
   return (
-    <View className="flex-1">
-      {isTable && top}
-      <View role={hasHead ? 'table' : undefined} className="-mx-4 flex-1">
-        {hasHead && <TableHead columns={columns} />}
-        <FlatList
-          data={rows}
-          renderItem={renderItem}
-          initialNumToRender={12}
-          maxToRenderPerBatch={4}
-          windowSize={7}
-          onEndReached={loadMore}
-          onEndReachedThreshold={2}
-          keyboardShouldPersistTaps="handled"
-          refreshControl={refreshControl}
-          contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: endSpace }}
-          ListHeaderComponent={isTable ? null : top}
-          ListEmptyComponent={
-            <View>
-              <QueryView query={query}>{() => empty}</QueryView>
-            </View>
-          }
-          ListFooterComponent={
-            (footer || query.hasNextPage) && (
-              <View role={hasHead ? 'row' : undefined}>
-                <View role={hasHead ? 'cell' : undefined} className="gap-3 pt-3">
-                  <NextPage query={query} />
-                  {footer}
-                </View>
-              </View>
-            )
-          }
-        />
-      </View>
-    </View>
+    <FlatList
+      data={rows}
+      renderItem={renderItem}
+      initialNumToRender={12}
+      maxToRenderPerBatch={4}
+      windowSize={7}
+      onEndReached={loadMore}
+      onEndReachedThreshold={2}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      style={{ marginHorizontal: -GUTTER }}
+      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: endSpace }}
+      ListHeaderComponent={
+        <View className="pt-1">
+          {header && <View className="gap-3 pb-3">{header}</View>}
+          {hasHead && <TableHead columns={columns} rowIds={rows.map((_, index) => rowId(index))} />}
+        </View>
+      }
+      ListEmptyComponent={
+        <View>
+          <QueryView query={query}>{() => empty}</QueryView>
+        </View>
+      }
+      ListFooterComponent={
+        <View className="gap-3 pt-3">
+          <NextPage query={query} />
+          {footer}
+        </View>
+      }
+    />
   );
 }

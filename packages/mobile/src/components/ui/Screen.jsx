@@ -13,7 +13,7 @@ import { Text } from './Text';
 import { useKeyboardOpen } from './use-keyboard';
 import { useRefreshControl } from './use-refresh';
 
-const GUTTER = 16;
+export const GUTTER = 16;
 
 /** How much of a screen's foot the floating tab bar covers. */
 export const TabBarSpace = createContext(0);

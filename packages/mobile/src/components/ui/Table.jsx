@@ -5,19 +5,22 @@ import { Touchable } from './Touchable';
 
 const LINE = 'flex-row items-center gap-4 px-6 py-3';
 
-export function TableHead({ columns }) {
+/** The list draws the rows outside this element, so the table claims them by their ids. */
+export function TableHead({ columns, rowIds }) {
   return (
-    <View role="row" className={`${LINE} mx-4 min-h-12 rounded-t-card bg-card`}>
-      {columns.map(({ label, flex = 1 }) => (
-        <View key={label} role="columnheader" style={{ flex }}>
-          <Text variant="label">{label}</Text>
-        </View>
-      ))}
+    <View role="table" aria-owns={rowIds.join(' ')}>
+      <View role="row" className={`${LINE} min-h-12 rounded-t-card bg-card`}>
+        {columns.map(({ label, flex = 1 }) => (
+          <View key={label} role="columnheader" style={{ flex }}>
+            <Text variant="label">{label}</Text>
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
 
-export function TableRow({ item, columns, href, onPress }) {
+export function TableRow({ id, item, columns, href, onPress }) {
   const [Line, action] =
     href || onPress ? [Touchable, { href, onPress: () => onPress?.(item) }] : [View];
   return (

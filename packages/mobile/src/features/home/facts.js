@@ -31,7 +31,7 @@ export function mostUrgent(t, { status, subscription, home }, view) {
         : t('fact.ends', { day: formatNearDay(subscription.validTo) });
     }
   }
-  if (home.tickets?.unread > 0) return t('fact.reply');
+  if (home.tickets?.unreadReplies > 0) return t('fact.reply');
   if (view === 'admin') return t(waitingWork(home).length > 0 ? 'fact.adminWork' : 'fact.allWell');
   return t(total === 0 ? 'fact.noCar' : 'fact.allWell');
 }
@@ -44,8 +44,13 @@ function parkingLine(t, { subscription, home }) {
   return home.plates.total > 0 ? t('card.cars', { count: home.plates.total }) : t('card.addCar');
 }
 
-function ticketsLine(t, { open, unread } = {}) {
-  if (unread > 0) return t('card.replies', { count: unread });
+function guestsLine(t, { active, scheduled } = {}) {
+  if (active > 0) return t('card.guestsNow', { count: active });
+  return scheduled > 0 ? t('card.guestsExpected', { count: scheduled }) : t('card.invite');
+}
+
+function ticketsLine(t, { open, unreadReplies } = {}) {
+  if (unreadReplies > 0) return t('card.replies', { count: unreadReplies });
   return open > 0 ? t('card.openTickets', { count: open }) : t('card.report');
 }
 
@@ -66,7 +71,7 @@ export function cardLines(t, membership) {
   }
   return {
     parking: parkingLine(t, membership),
-    guests: home.openPasses > 0 ? t('card.passes', { count: home.openPasses }) : t('card.invite'),
+    guests: guestsLine(t, home.passes),
     tickets: ticketsLine(t, home.tickets),
     documents: t(home.documentStatus === 'approved' ? 'card.proofApproved' : 'card.fullAccess'),
   };

@@ -2,12 +2,17 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../lib/api';
 import { useOnline } from '../../lib/connection';
-import { refreshEntities } from '../../lib/query-client';
+import { queryClient, refreshEntities } from '../../lib/query-client';
 import { useRead } from '../../lib/reads';
 import { rememberUser, useUser } from '../../lib/session';
 import { useWrite } from '../../lib/writes';
 
-const changeUser = (changes) => api.patch('/me', changes).then(rememberUser);
+async function changeUser(changes) {
+  const user = await api.patch('/me', changes);
+  // A slow read from before the change must not undo it.
+  await queryClient.cancelQueries({ queryKey: ['/me'] });
+  await rememberUser(user);
+}
 
 export const useChangeUser = (options) => useWrite({ send: changeUser, ...options });
 

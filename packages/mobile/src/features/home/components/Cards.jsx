@@ -52,7 +52,7 @@ export function AdminCard({ membership }) {
   );
 }
 
-export function LatestAnnouncement({ announcement: { title, body, createdAt } }) {
+export function LatestAnnouncement({ announcement: { title, createdAt } }) {
   const { t } = useTranslation('home');
   return (
     <RowGroup>
@@ -62,11 +62,7 @@ export function LatestAnnouncement({ announcement: { title, body, createdAt } })
         tone="accent"
         caption={joinFacts(t('announcement'), formatDaysAgo(createdAt))}
         title={title}
-      >
-        <Text variant="detail" numberOfLines={2}>
-          {body}
-        </Text>
-      </Row>
+      />
     </RowGroup>
   );
 }

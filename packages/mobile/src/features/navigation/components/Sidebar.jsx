@@ -2,7 +2,7 @@ import { usePathname, useSegments } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Brand, Icon, Text, Touchable } from '../../../components/ui';
+import { Brand, Card, Icon, Text, Touchable } from '../../../components/ui';
 import { useMembership } from '../../../contexts/Membership';
 import { AssociationPicker } from '../../home/components/AssociationPicker';
 import { Bell } from '../../notifications/components/Bell';
@@ -48,7 +48,7 @@ export function Sidebar() {
   const via = wayToTabs(useSegments());
 
   return (
-    <View role="navigation" style={{ paddingTop: top, paddingLeft: left }} className="bg-card">
+    <Card flush role="navigation" style={{ paddingTop: top, paddingLeft: left, borderRadius: 0 }}>
       <ScrollView contentContainerClassName="w-64 gap-4 px-3.5 py-5">
         <View className="flex-row items-center justify-between pl-2.5">
           <Brand />
@@ -63,6 +63,6 @@ export function Sidebar() {
           via={via}
         />
       </ScrollView>
-    </View>
+    </Card>
   );
 }
