@@ -5,16 +5,18 @@ import { NOW } from '../lib/clock.js';
  * drive in. A site that a worker holds is due again as soon as that worker lets go.
  */
 export async function wakeSite(tx, associationId) {
-  await tx.run(
+  const site = await tx.row(
     `insert into gate_sites as site (association_id, due_at, woken, woken_by)
      values ($1, '-infinity', true, $2)
      on conflict (association_id) do update set
        due_at = case when site.lease_id is null then excluded.due_at else site.due_at end,
        woken = true,
-       woken_by = case when not site.woken or site.woken_by = $2 then $2 end`,
+       woken_by = case when not site.woken or site.woken_by = $2 then $2 end
+     returning manual`,
     [associationId, tx.actorId],
   );
   tx.announce({ associationId, entity: 'gate', to: ['admins'] });
+  return site;
 }
 
 /** Takes sites that are due. If the worker dies with one, it is due again when the lease ends. */

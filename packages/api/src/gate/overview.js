@@ -1,0 +1,59 @@
+import { jsonPageOf } from '../lib/paging.js';
+import { manualGateSql, passAtGateSql } from './gate-sql.js';
+
+// As the index has it: every row of `gate_plates g` but those that are wanted and present.
+const UNSETTLED = `(g.gate_state is null or g.answer is distinct from 'present')`;
+
+const LIST_CONDITIONS = {
+  to_add: `g.gate_state is not null`,
+  to_remove: `g.gate_state is null and g.owned and g.answer is not null`,
+  foreign: `not g.owned and g.answer is not null`,
+};
+
+const LIST_COUNTS = Object.entries(LIST_CONDITIONS)
+  .map(([list, holds]) => `'${list}', count(*) filter (where ${holds})`)
+  .join();
+
+/** How many plates wait for an admin to enter them or take them off by hand. */
+export const gateTasksSql = (associationId) => `(
+  select count(*) from gate_plates g
+  where g.association_id = ${associationId} and ${manualGateSql(associationId)} and ${UNSETTLED}
+    and g.answer in ('pending', 'present'))`;
+
+export const readGateOverview = (db, associationId) =>
+  db.value(
+    `select json_build_object(
+       'manual', site.manual is true,
+       'answeredAt', iso(site.answered_at),
+       'silentSince', iso(site.silent_since),
+       'counts', (select json_build_object(${LIST_COUNTS})
+         from gate_plates g where g.association_id = $1 and ${UNSETTLED}))
+     from associations a left join gate_sites site on site.association_id = a.id where a.id = $1`,
+    [associationId],
+  );
+
+/** A page of one of the gate's lists, by number, each with whose car or guest it is. */
+export async function listGateEntries(db, now, associationId, { list, cursor = '', limit }) {
+  const rows = await db.rows(
+    `select g.number as cursor, json_build_object(
+       'number', g.number, 'gateState', g.gate_state,
+       'member', (
+         select json_build_object('id', m.id, 'name', u.name, 'unitLabel', m.unit_label)
+         from memberships m join users u on u.id = m.user_id
+         where m.id = coalesce(own.membership_id, pass.membership_id)),
+       'pass', case when pass.id is not null then json_build_object(
+         'id', pass.id, 'guestName', pass.guest_name,
+         'startsAt', iso(pass.starts_at), 'endsAt', iso(pass.ends_at)) end) as item
+     from gate_plates g
+     left join plates own using (association_id, number)
+     left join lateral (
+       select * from passes p
+       where p.association_id = $2 and p.plate = g.number and ${passAtGateSql('p')}
+       order by p.starts_at limit 1
+     ) pass on own.id is null
+     where g.association_id = $2 and g.number > $3 and ${UNSETTLED} and ${LIST_CONDITIONS[list]}
+     order by g.number limit $4`,
+    [now, associationId, cursor, limit + 1],
+  );
+  return jsonPageOf(rows, limit);
+}
