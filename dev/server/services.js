@@ -7,6 +7,7 @@ import { createTestAppleId } from './stand-ins/apple-id.js';
 import { createSettableClock } from './stand-ins/clock.js';
 import { createTestGate } from './stand-ins/gate.js';
 import { createInbox } from './stand-ins/inbox.js';
+import { createTestStores } from './stand-ins/stores.js';
 
 /** What the API is built from: a real, migrated database and disk, and stand-ins for all else. */
 export async function openServicesWithStandIns(settings, { onMail, gateMemory } = {}) {
@@ -23,6 +24,7 @@ export async function openServicesWithStandIns(settings, { onMail, gateMemory } 
     db: connectDatabase(config, log),
     mailer: createInbox({ onMessage: onMail }),
     gate: createTestGate(clock, gateMemory),
+    stores: createTestStores(),
     appleId: createTestAppleId(),
     files: createDiskFiles(config),
   };

@@ -15,7 +15,7 @@ const serve = (name, type) => async (request, reply) =>
 
 /** The routes under /dev, which steer the stand-ins. */
 export async function controlRoutes(app, { services, jobs, logins }) {
-  const { config, db, clock, mailer, gate } = services;
+  const { config, db, clock, mailer, gate, stores } = services;
 
   app.get('/', control(), serve('page.html', 'text/html'));
   app.get('/page.js', control(), serve('page.js', 'text/javascript'));
@@ -54,6 +54,10 @@ export async function controlRoutes(app, { services, jobs, logins }) {
     gate.forget(params.site, params.plate);
     reply.code(204);
   });
+
+  app.post('/store/purchases', control({ paymentId: z.guid().toLowerCase() }), async ({ body }) =>
+    stores.purchase(body.paymentId),
+  );
 
   app.put('/clock', control({ now: z.iso.datetime({ offset: true }) }), async ({ body }) => {
     clock.set(body.now);

@@ -7,3 +7,14 @@ export const SUBSCRIPTION_STATUS = `
 export const SUBSCRIPTION_JSON = `json_build_object(
   'id', s.id, 'membershipId', m.id, 'paidBy', s.paid_by,
   'validFrom', s.valid_from, 'validTo', s.valid_to, 'status', ${SUBSCRIPTION_STATUS})`;
+
+/** Whether `payments p` is a transfer that waits for an admin. */
+export const TRANSFER_WAITS = `(p.status = 'pending' and p.method = 'transfer')`;
+
+/** The id of a payer's one pending transfer. The association itself pays the collective ones. */
+export const pendingTransferIdSql = (payerId) => `(
+  select p.id from payments p
+  where coalesce(p.membership_id, p.association_id) = ${payerId} and ${TRANSFER_WAITS})`;
+
+export const countWaitingTransfersSql = (associationId) =>
+  `(select count(*) from payments p where p.association_id = ${associationId} and ${TRANSFER_WAITS})`;

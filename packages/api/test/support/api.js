@@ -13,6 +13,7 @@ import { createTestAppleId } from '../../../../dev/server/stand-ins/apple-id.js'
 import { createSettableClock } from '../../../../dev/server/stand-ins/clock.js';
 import { createTestGate } from '../../../../dev/server/stand-ins/gate.js';
 import { createInbox } from '../../../../dev/server/stand-ins/inbox.js';
+import { createTestStores } from '../../../../dev/server/stand-ins/stores.js';
 import { createDiskFiles } from '../../src/adapters/files.js';
 import { readConfig } from '../../src/config.js';
 import { createJobRunner } from '../../src/job-runner.js';
@@ -37,7 +38,7 @@ async function holdToSchema(request, reply, payload) {
  * The API on a database of its own, with stand-ins for all else, until the test file ends.
  * Jobs run only on `runJobs()`.
  */
-export async function startApi(settings = {}) {
+export async function startApi(settings = {}, { makeStores = createTestStores } = {}) {
   const database = `ograda_test_${randomUUID().slice(0, 8)}`;
   await createDatabase(database);
   const config = readConfig({
@@ -62,6 +63,7 @@ export async function startApi(settings = {}) {
     db: connectDatabase(config, log),
     mailer: createInbox(),
     gate: createTestGate(clock),
+    stores: makeStores(config),
     appleId: createTestAppleId(),
     files: createDiskFiles(config),
   };

@@ -1,0 +1,85 @@
+import { ROMANIAN_TIME } from '@ograda/shared/associations';
+import { PENDING_DAYS } from '@ograda/shared/billing';
+import { TODAY } from '../lib/clock.js';
+import { jsonPageOf } from '../lib/paging.js';
+
+/** Stores sell fixed products, so each is named by its amount in bani. */
+export const PRODUCT_ID = `
+  case when p.method in ('card', 'wallet') then 'parking.' || (p.amount_ron * 100)::bigint end`;
+
+const PAYMENT_FIELDS = `
+  'id', p.id, 'associationId', p.association_id, 'membershipId', p.membership_id,
+  'payerName', payer.name, 'unitLabel', payer.unit_label, 'unitCount', p.unit_count,
+  'amountRon', p.amount_ron, 'months', p.months, 'method', p.method, 'productId', ${PRODUCT_ID},
+  'reference', p.reference, 'iban', p.iban, 'status', p.status, 'failure', p.failure,
+  'reason', p.reason, 'createdAt', iso(p.created_at), 'settledAt', iso(p.settled_at),
+  'reversedAt', iso(p.reversed_at),
+  'expiresAt', case when p.status = 'pending' then iso(p.created_at + interval '${PENDING_DAYS} days') end`;
+
+const PAYMENTS = `payments p left join lateral (
+  select (select name from users where id = m.user_id), m.unit_label
+  from memberships m where m.id = p.membership_id limit 1) payer on true`;
+
+export const readPayment = (db, id) =>
+  db.value(
+    `select json_build_object(${PAYMENT_FIELDS},
+       'beneficiary', (select name from associations where id = p.association_id),
+       'unitLabels', array(select unit_label from payment_units where payment_id = p.id order by place))
+     from ${PAYMENTS} where p.id = $1`,
+    [id],
+  );
+
+async function listPayments(db, condition, id, { cursor, limit }) {
+  const rows = await db.rows(
+    `select json_build_object(${PAYMENT_FIELDS}) as item, p.seq as cursor from ${PAYMENTS}
+     where ${condition} and p.seq < $2 order by p.seq desc limit $3`,
+    [id, cursor, limit + 1],
+  );
+  return jsonPageOf(rows, limit);
+}
+
+/** `status` and `method` are checked against their lists. As literals, each gets its own plan. */
+export function listAssociationPayments(db, id, { status, method, ...page }) {
+  const conditions = [
+    'p.association_id = $1',
+    status && `p.status = '${status}'`,
+    method && `p.method = '${method}'`,
+  ];
+  return listPayments(db, conditions.filter(Boolean).join(' and '), id, page);
+}
+
+/** With those from the user's earlier memberships of the association, which count too. */
+export const listMemberPayments = (db, membershipId, page) =>
+  listPayments(
+    db,
+    `p.membership_id = any(array(
+       select own.id from memberships m join memberships own using (user_id, association_id)
+       where m.id = $1))`,
+    membershipId,
+    page,
+  );
+
+export const findPayment = (db, id) =>
+  db.row(
+    `select id, association_id, method, status, amount_ron, ${PRODUCT_ID} as product_id
+     from payments p where id = $1`,
+    [id],
+  );
+
+/** What was paid in each of the last 12 months, oldest first. */
+export const readMonthlyTotals = (db, now, associationId) =>
+  db.value(
+    `select json_build_object('amountRon', sum(amount_ron), 'months', json_agg(json_build_object(
+       'month', month::date, 'amountRon', amount_ron, 'count', count) order by month))
+     from (
+       select date_trunc('month', ${TODAY}::timestamp) - ago * interval '1 month' as month
+       from generate_series(0, 11) ago
+     ) months
+     cross join lateral (
+       select coalesce(sum(amount_ron), 0) as amount_ron, count(*) from payments
+       where association_id = $2 and status = 'succeeded'
+         and settled_at >= month at time zone '${ROMANIAN_TIME}'
+         and settled_at < (month + interval '1 month') at time zone '${ROMANIAN_TIME}'
+     ) paid`,
+    [now, associationId],
+  );

@@ -1,0 +1,86 @@
+import { Refusal } from '../lib/refusal.js';
+import {
+  insertPayments,
+  markCancelled,
+  markReversed,
+  markSettled,
+  markTransfersAbandoned,
+} from './ledger.js';
+import { findPayment } from './queries.js';
+import { logPayments, reportFailures, tellCoveredMembers, tellPayers } from './reports.js';
+import { listCoveredMembers, replaySubscriptions } from './subscriptions.js';
+
+// Whoever calls a function here holds `lockAssociation`.
+
+/** Brings paid time in line with payments that were just settled or reversed, and says so. */
+async function takeEffect(tx, associationId, payments, params) {
+  const own = payments.filter((payment) => payment.membershipId);
+  const collective = payments.filter((payment) => !payment.membershipId);
+  const replay = async (some) => {
+    const ids = some.map(({ id }) => id);
+    return replaySubscriptions(tx, associationId, await listCoveredMembers(tx, associationId, ids));
+  };
+
+  await tellPayers(tx, payments, params);
+  if (own.length > 0) await replay(own);
+  if (collective.length > 0) {
+    await tellCoveredMembers(tx, associationId, await replay(collective), params);
+  }
+}
+
+/**
+ * Settles those of the association's payments that still can be, and returns their ids. `event`
+ * says how, for the history: 'confirmed' by an admin, 'recorded' by one, or 'bought' in a store.
+ */
+export async function settlePayments(tx, associationId, ids, event = 'confirmed') {
+  const settled = await markSettled(tx, associationId, ids);
+  await logPayments(tx, settled, event);
+  await takeEffect(tx, associationId, settled, { context: 'settled' });
+  return settled.map(({ id }) => id);
+}
+
+/**
+ * Records money that has already arrived from approved members, as a list of
+ * `{ id, membershipId, months, method, amountRon? }`.
+ */
+export async function recordPayments(tx, associationId, payments) {
+  await insertPayments(tx, associationId, payments);
+  const ids = payments.map(({ id }) => id);
+  await settlePayments(tx, associationId, ids, 'recorded');
+}
+
+/** Cancels those of the payments that are pending. */
+export async function cancelPayments(tx, ids) {
+  await reportFailures(tx, await markCancelled(tx, ids), 'cancelled');
+}
+
+/** Doing the same again is no error, so a retry is safe. */
+async function requireStatus(tx, id, status) {
+  if ((await findPayment(tx, id)).status !== status) throw new Refusal('already_decided');
+}
+
+export async function confirmTransfer(tx, { id, associationId, method }) {
+  if (method !== 'transfer') throw new Refusal('method_unavailable');
+  await settlePayments(tx, associationId, [id]);
+  await requireStatus(tx, id, 'succeeded');
+}
+
+export async function withdrawPayment(tx, { id }) {
+  await cancelPayments(tx, [id]);
+  await requireStatus(tx, id, 'failed');
+}
+
+export async function reversePayment(tx, { id, associationId }, { reason }) {
+  const reversed = await markReversed(tx, id, reason);
+  await requireStatus(tx, id, 'reversed');
+  await logPayments(tx, reversed, 'reversed', { reason });
+  await takeEffect(tx, associationId, reversed, { context: 'reversed', reason });
+}
+
+/** After a member's approval or change of flat has been saved. */
+export const refreshSubscription = (tx, { id, associationId }) =>
+  replaySubscriptions(tx, associationId, [id]);
+
+/** When a membership ends. */
+export const cancelTransfersOf = async (tx, membershipId) =>
+  logPayments(tx, await markTransfersAbandoned(tx, membershipId), 'cancelled');

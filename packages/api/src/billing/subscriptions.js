@@ -1,0 +1,91 @@
+import { NOTICE_DAYS } from './expiry.js';
+import { SUBSCRIPTION_JSON } from './subscription-sql.js';
+import { replayPayments } from './validity.js';
+
+export const readSubscription = (db, now, membershipId) =>
+  db.value(
+    `select ${SUBSCRIPTION_JSON}
+     from memberships m left join subscriptions s on s.membership_id = m.id where m.id = $2`,
+    [now, membershipId],
+  );
+
+/**
+ * The payments that count for each member: the user's own in this association, under any of their
+ * memberships, and the collective ones that name their flat. Members with the same ones share a row.
+ */
+const listCountingPayments = (tx, membershipIds) =>
+  tx.rows(
+    `select array_agg(member.id) as membership_ids, (
+       select coalesce(jsonb_agg(jsonb_build_object(
+         'paidOn', romanian_date(settled_at), 'months', months,
+         'paidBy', case when membership_id is null then 'association' else 'self' end
+       ) order by turn) filter (where status = 'succeeded'), '[]')
+       from payments where id = any(member.payment_ids)) as payments
+     from (
+       select m.id, array(
+         select id from payments where membership_id = any(array(
+           select id from memberships where user_id = m.user_id and association_id = m.association_id))
+         union all
+         select payment_id from payment_units
+         where association_id = m.association_id and unit_key = any(array[m.flat_key, m.user_id::text])
+       ) as payment_ids
+       from memberships m where m.id = any($1) and m.status <> 'pending'
+     ) member
+     group by member.payment_ids`,
+    [membershipIds],
+  );
+
+const saveSubscriptions = (tx, groups) =>
+  tx.run(
+    `with replayed as (
+       select unnest("membershipIds") as membership_id, "paidBy", "validFrom", "validTo"
+       from jsonb_to_recordset($1)
+         as replay ("membershipIds" uuid[], "paidBy" text, "validFrom" date, "validTo" date)
+     ), unpaid as (
+       delete from subscriptions
+       where membership_id = any(array(select membership_id from replayed where "validTo" is null))
+     )
+     insert into subscriptions (membership_id, paid_by, valid_from, valid_to, next_notice_on)
+     select *, "validTo" - ${NOTICE_DAYS[0]} from replayed where "validTo" is not null
+     on conflict (membership_id) do update set (paid_by, valid_from, valid_to, next_notice_on) =
+       (excluded.paid_by, excluded.valid_from, excluded.valid_to, excluded.next_notice_on)`,
+    [JSON.stringify(groups)],
+  );
+
+/**
+ * The only writer of subscriptions. The caller holds `lockAssociation`. Returns the members in
+ * groups of `{ membershipIds, validTo }`, with no `validTo` for those who have no paid time.
+ */
+export async function replaySubscriptions(tx, associationId, membershipIds) {
+  const groups = (await listCountingPayments(tx, membershipIds)).map((group) => ({
+    membershipIds: group.membershipIds,
+    ...replayPayments(group.payments),
+  }));
+  await saveSubscriptions(tx, groups);
+  const id = membershipIds.length === 1 ? membershipIds[0] : undefined;
+  tx.announce({ associationId, entity: 'membership', id, to: ['admins', ...membershipIds] });
+  return groups;
+}
+
+/** The memberships whose paid time depends on these payments. */
+export const listCoveredMembers = (tx, associationId, paymentIds) =>
+  tx.column(
+    `select m.id
+     from unnest($2::uuid[]) as paid (id)
+     cross join lateral (
+       select payer.id, payer.user_id from memberships payer
+       where payer.id = (select membership_id from payments where id = paid.id) limit 1
+     ) payer
+     cross join lateral (
+       select id, status from memberships
+       where user_id = payer.user_id and association_id = $1 offset 0
+     ) m
+     where m.status = 'approved' or m.id = payer.id
+     union
+     select id from memberships
+     where exists (select from payment_units where payment_id = any($2))
+       and association_id = $1 and live and status = 'approved'
+       and (flat_key in (select unit_key from payment_units where payment_id = any($2))
+         or user_id::text in (select unit_key from payment_units where payment_id = any($2)))`,
+    [associationId, paymentIds],
+  );
