@@ -39,11 +39,11 @@ export const readTicket = (db, now, { userId }, id) =>
   db.value(`select ${TICKET_JSON} from tickets t where t.id = $3`, [now, userId, id]);
 
 export async function listTickets(db, now, { userId }, associationId, query) {
-  const { scope, status, cursor, limit } = query;
+  const { onlyOwn, status, cursor, limit } = query;
   const rows = await db.rows(
     `select ${TICKET_JSON} as item, t.seq as cursor from tickets t
      where t.association_id = $3 and t.seq < $4
-       and ${scope === 'all' || 't.author_id = $2'} and ${FILTERS[status] ?? true}
+       and ${onlyOwn ? 't.author_id = $2' : true} and ${FILTERS[status] ?? true}
      order by t.seq desc limit $5`,
     [now, userId, associationId, cursor, limit + 1],
   );

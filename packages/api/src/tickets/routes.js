@@ -8,7 +8,7 @@ import {
 import { z } from 'zod';
 import { allow } from '../lib/access-rules.js';
 import { pageAnswer, pageQuery } from '../lib/paging.js';
-import { Refusal } from '../lib/refusal.js';
+import { ownerInScope, scopedPageQuery } from '../lib/scope.js';
 import { createWithUploads, sendStoredFile, thumbnailPathOf } from '../uploads/storage.js';
 import { messageAnswer, ticketAnswer, ticketCountsAnswer } from './answers.js';
 import { countTickets } from './counts.js';
@@ -24,15 +24,12 @@ export async function routes(app, services) {
     config: { access: allow.member('associations', { whilePending: true }) },
     schema: {
       summary: "One's own tickets or, for an admin, all of them",
-      querystring: pageQuery.extend({
-        scope: z.enum(['own', 'all']).default('own'),
-        status: z.enum(TICKET_FILTERS).optional(),
-      }),
+      querystring: scopedPageQuery.extend({ status: z.enum(TICKET_FILTERS).optional() }),
       response: { 200: pageAnswer(ticketAnswer) },
     },
     async handler({ params, caller, query }) {
-      if (query.scope === 'all' && !caller.isAdmin) throw new Refusal('not_allowed');
-      return listTickets(db, clock.now(), caller, params.id, query);
+      const onlyOwn = ownerInScope({ caller, query }) !== null;
+      return listTickets(db, clock.now(), caller, params.id, { ...query, onlyOwn });
     },
   });
 
