@@ -24,7 +24,12 @@ export function TableRow({ id, item, columns, href, onPress }) {
   const [Line, action] =
     href || onPress ? [Touchable, { href, onPress: () => onPress?.(item) }] : [View];
   return (
-    <Line role="row" className={`${LINE} min-h-16 rounded-card web:!-outline-offset-2`} {...action}>
+    <Line
+      id={id}
+      role="row"
+      className={`${LINE} min-h-16 rounded-card web:!-outline-offset-2`}
+      {...action}
+    >
       {columns.map(({ label, flex = 1, render }) => {
         const content = render(item);
         return (
