@@ -1,0 +1,29 @@
+import { recordHistory } from '../history/queries.js';
+import { notifyMembers } from '../notifications/notify.js';
+import { deleteAnnouncementRow, insertAnnouncement } from './queries.js';
+
+const readersOf = ({ associationId }) => ({ associationId, to: ['approved'] });
+
+async function report(tx, announcement, action) {
+  const { id, associationId, title } = announcement;
+  await recordHistory(tx, { associationId, action, details: { title } });
+  tx.announce({ ...readersOf(announcement), entity: 'announcement', id });
+}
+
+export async function postAnnouncement(tx, announcement) {
+  await insertAnnouncement(tx, announcement);
+  await notifyMembers(tx, {
+    ...readersOf(announcement),
+    kind: 'announcement',
+    refId: announcement.id,
+    params: { title: announcement.title },
+  });
+  await report(tx, announcement, 'announcement_posted');
+}
+
+export async function takeAnnouncementDown(tx, id) {
+  const announcement = await deleteAnnouncementRow(tx, id);
+  if (!announcement) return;
+
+  await report(tx, announcement, 'announcement_taken_down');
+}
