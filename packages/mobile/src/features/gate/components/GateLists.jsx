@@ -1,0 +1,63 @@
+import { GATE_LISTS } from '@ograda/shared/gate';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chips, EmptyState, PagedList, Plate } from '../../../components/ui';
+import { useGateEntries } from '../api';
+import { EntryReason } from './EntryReason';
+import { EntryStep } from './EntryStep';
+import { GateHealth } from './GateHealth';
+
+export function GateLists({ associationId, gate }) {
+  const { t } = useTranslation('gate');
+  const { manual, counts } = gate;
+  // Ograda cannot see what else a barrier with no connection holds.
+  const lists = GATE_LISTS.filter((name) => !manual || name !== 'foreign');
+  const [list, setList] = useState(lists.find((name) => counts[name] > 0) ?? lists[0]);
+  const entries = useGateEntries(associationId, list);
+
+  const plate = ({ number }) => <Plate number={number} />;
+  const reason = (entry) => <EntryReason list={list} entry={entry} />;
+  const step = (entry) => (
+    <EntryStep associationId={associationId} manual={manual} list={list} entry={entry} />
+  );
+  const options = lists.map((value) => ({
+    value,
+    label: t(`${value}.chip`),
+    count: counts[value],
+  }));
+
+  return (
+    <PagedList
+      query={entries}
+      items={entries.data?.items.map((entry) => ({ ...entry, id: entry.number }))}
+      header={
+        <>
+          <GateHealth gate={gate} />
+          <Chips scroll label={t('lists')} options={options} value={list} onChange={setList} />
+        </>
+      }
+      empty={
+        <EmptyState
+          icon={CheckCheck}
+          tone="good"
+          title={t(`${list}.emptyTitle`)}
+          text={t(`${list}.emptyText`)}
+        />
+      }
+      columns={[
+        { label: t('plate'), flex: 2, render: plate },
+        { label: t('columns.reason'), flex: 3, render: reason },
+        { label: t('columns.step'), flex: 3, render: step },
+      ]}
+      renderRow={(entry) => (
+        <View className="gap-2.5 p-4">
+          {plate(entry)}
+          {reason(entry)}
+          {step(entry)}
+        </View>
+      )}
+    />
+  );
+}
