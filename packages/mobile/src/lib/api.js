@@ -7,6 +7,15 @@ import { API_URL } from './settings';
 /** For a request that carries a file. */
 export const FILE_TIMEOUT_MS = 120_000;
 
+// For an answer whose body says nothing: a proxy's, or one that was asked for as bytes.
+const CODE_OF_STATUS = {
+  401: 'signed_out',
+  403: 'not_allowed',
+  404: 'not_found',
+  413: 'too_large',
+  429: 'too_many',
+};
+
 /** The API. A call resolves with the answer's body, or rejects with an `AppError`. */
 export const api = axios.create({ baseURL: API_URL });
 
@@ -37,7 +46,7 @@ api.interceptors.response.use(
     const sentAs = failure.config.headers.get('Authorization');
     if (status === 401 && sentAs === bearerHeader().Authorization) await endSession();
 
-    const { code = status >= 500 ? 'unavailable' : 'unknown', fields, limit } = data?.error ?? {};
-    throw new AppError(code, { status, fields, limit });
+    const code = data?.error?.code ?? CODE_OF_STATUS[status] ?? 'unavailable';
+    throw new AppError(code, { ...data?.error, status });
   },
 );

@@ -25,7 +25,7 @@ export async function handOverFile(bytes, { name, type, cache = true }) {
   const file = new File(outbox(), name);
   file.create({ intermediates: true, overwrite: true });
   try {
-    await file.write(bytes);
+    file.write(bytes);
     await shareAsync(file.uri, { mimeType: type, dialogTitle: name });
   } finally {
     if (!cache) file.delete();

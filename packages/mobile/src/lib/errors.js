@@ -1,10 +1,13 @@
 import { i18n, NAMESPACES } from './i18n';
 
-/** A failure with a code that the locales put into words. `status` is set if the API answered. */
+/**
+ * A failure with a code that the locales put into words. If the API answered, it also has the
+ * `status` and the answer's details, such as `fields` and `limit`.
+ */
 export class AppError extends Error {
-  constructor(code, { status, fields, limit } = {}) {
+  constructor(code, details) {
     super(code);
-    Object.assign(this, { name: 'AppError', code, status, fields, limit });
+    Object.assign(this, details, { name: 'AppError', code });
   }
 }
 

@@ -7,7 +7,7 @@ import { asFormPart } from './device-files';
  */
 export async function postMultipart(path, { fields = {}, files, onProgress, signal }) {
   // Reading the files takes time, and they must go out as the user who sent them.
-  const headers = { ...bearerHeader(), 'Content-Type': 'multipart/form-data' };
+  const headers = bearerHeader();
   const body = new FormData();
   for (const [name, value] of Object.entries(fields)) {
     if (value != null) body.append(name, String(value));

@@ -27,7 +27,12 @@ export const KINDS = {
   gate: { icon: Fence, href: () => '/admin/gate' },
   sub_expiring: subscription,
   sub_expired: subscription,
-  payment: { icon: Wallet, href: ({ refId }) => `/payments/${refId}` },
+  payment: {
+    icon: Wallet,
+    // A resident is told of a collective payment, but may not open it.
+    href: ({ refId, associationId }) =>
+      refId === associationId ? '/parking' : `/payments/${refId}`,
+  },
   transfer_waiting: { icon: Wallet, href: () => '/admin/billing' },
   iban_changed: { icon: Landmark, href: () => '/admin/association' },
   ticket_new: ticket,
