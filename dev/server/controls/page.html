@@ -144,6 +144,10 @@
             <select id="site" aria-label="Association"></select>
             <label><input id="connected" type="checkbox" /> Connected</label>
           </div>
+          <form id="type-in" class="row">
+            <label>Enter at the barrier <input name="plate" size="10" required /></label>
+            <button>Add</button>
+          </form>
           <label class="row">Find a plate <input id="filter" type="search" /></label>
           <ul id="plates"></ul>
         </section>

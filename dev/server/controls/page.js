@@ -97,6 +97,9 @@ byId('filter').oninput = refresh;
 byId('connected').onchange = acting(({ checked }) =>
   call('PUT', `/gate/${byId('site').value}`, { connected: checked }),
 );
+byId('type-in').onsubmit = acting(({ plate }) =>
+  call('POST', `/gate/${byId('site').value}`, { plate: plate.value }),
+);
 byId('purchase').onsubmit = acting(async ({ paymentId, receipt }) => {
   const bought = await call('POST', '/store/purchases', { paymentId: paymentId.value.trim() });
   receipt.value = JSON.stringify(bought);

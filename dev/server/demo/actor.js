@@ -19,6 +19,7 @@ export function createActor({ signIn, clock }, profile) {
     name: profile.name,
     get: calling('GET'),
     post: calling('POST'),
+    put: calling('PUT'),
     patch: calling('PATCH'),
     delete: calling('DELETE'),
   };

@@ -6,6 +6,9 @@ import { createActor } from './actor.js';
 import { createChance } from './chance.js';
 import { createNeighbours } from './neighbours.js';
 import { planComplexes } from './stories/complexes.js';
+import { planGates } from './stories/gates.js';
+import { planPayments } from './stories/payments.js';
+import { planTickets } from './stories/tickets.js';
 import { createTimeline } from './timeline.js';
 
 /**
@@ -43,7 +46,6 @@ async function playOut(services) {
   const stage = {
     ...services,
     ...timeline,
-    app,
     chance,
     invent: createNeighbours(chance),
     actor: (profile) => createActor({ signIn, clock: services.clock }, profile),
@@ -56,6 +58,9 @@ async function playOut(services) {
   };
 
   const { teilor, salcami } = planComplexes(stage);
+  planGates(stage, teilor, salcami);
+  planPayments(stage, teilor, salcami);
+  planTickets(stage, teilor, salcami);
 
   for (const days of [30, 14, 7, 3, 2, 1]) timeline.daysAgo(days, stage.runJobs);
   for (const { actor } of [teilor.admin, teilor.resident, salcami.admin]) {

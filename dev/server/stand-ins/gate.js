@@ -67,6 +67,11 @@ export function createTestGate(clock, memory = { answer: 'recognised', sites: {}
       }
     },
 
+    /** An entry that someone made at the barrier itself. */
+    typeIn(site, plate) {
+      siteOf(site).plates[plate] = { state: 'present', presentAt: null, validUntil: null };
+    },
+
     forget(site, plate) {
       delete siteOf(site).plates[plate];
       delete siteOf(site).answers[plate];

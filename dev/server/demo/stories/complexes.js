@@ -29,7 +29,7 @@ const SALCAMI = {
 
 const numbers = (from, to) => Array.from({ length: to - from + 1 }, (_, index) => from + index);
 
-/** Plans who lives where: a large complex with a connected gate, and a small one without. */
+/** Plans who lives where: a large complex, and a small one with a hired administrator. */
 export function planComplexes(stage) {
   const login = (role, name) =>
     stage.actor({ email: TEST_LOGINS[role].email, name, phone: stage.invent.phone() });
@@ -63,10 +63,8 @@ export function planComplexes(stage) {
   );
   planNeighbours(stage, teilor, flats, 377);
   planNewcomers(stage, teilor, login('pending', 'Victor Stanciu'));
-  planPlatesInTrouble(stage, teilor);
 
   const salcami = planRegistration(stage, { actor: dual, on: 160, details: SALCAMI });
-  stage.daysAgo(160, () => stage.gate.setConnected(salcami.id, false));
   planNeighbours(
     stage,
     salcami,
@@ -119,15 +117,4 @@ function planNewcomers(stage, complex, pendingLogin) {
     const member = planJoining(stage, complex, { actor, ...joining });
     if (proof) planProof(stage, complex, member, proof);
   }
-}
-
-function planPlatesInTrouble(stage, complex) {
-  const { resident, neighbours } = complex;
-  const adding = (member, answer) =>
-    addingPlate(stage, complex, member, stage.invent.plate(), answer);
-
-  for (const member of [resident, neighbours[20], neighbours[90]]) {
-    stage.daysAgo(1, adding(member, 'not_recognised'));
-  }
-  stage.hoursAgo(0.1, adding(resident, 'silent'));
 }

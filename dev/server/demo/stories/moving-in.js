@@ -58,9 +58,12 @@ export function planMovingIn(stage, complex, { proof, plates, ...joining }) {
 
 /** The step that adds a plate, to which the gate gives `answer` if there is one. */
 export const addingPlate =
-  ({ app, gate }, complex, member, number, answer) =>
+  ({ gate }, complex, member, number, answer) =>
   () => {
-    if (!app.hasRoute({ method: 'POST', url: '/memberships/:id/plates' })) return;
     if (answer) gate.answerPlate(complex.id, number, answer);
     return member.actor.post(`/memberships/${member.id}/plates`, { number });
   };
+
+/** The neighbours who had moved in before that many days ago. */
+export const neighboursBy = (complex, day) =>
+  complex.neighbours.filter(({ joined }) => joined > day);
