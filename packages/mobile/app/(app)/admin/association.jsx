@@ -1,0 +1,1 @@
+export { AssociationSettings as default } from '../../../src/features/associations/components/AssociationSettings';

@@ -1,0 +1,1 @@
+export { MemberDirectory as default } from '../../../../src/features/members/components/MemberDirectory';

@@ -1,0 +1,1 @@
+export { RegistrationSteps as default } from '../../src/features/associations/components/Registration';

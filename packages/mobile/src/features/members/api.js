@@ -1,0 +1,33 @@
+import { api } from '../../lib/api';
+import { usePagedRead, useRead } from '../../lib/reads';
+import { shareApiFile } from '../../lib/share';
+import { useWrite } from '../../lib/writes';
+
+const SHOWN = ['membership', 'plate', 'payment'];
+// Approval, a change of flat and an ending all reach the member's plates, passes and paid time.
+const CHANGED = [...SHOWN, 'pass'];
+
+const listOf = (associationId) => `/associations/${associationId}/memberships`;
+
+export const useMemberDirectory = (associationId, { filter, q }) =>
+  usePagedRead(listOf(associationId), { params: { filter, q: q || undefined }, entities: SHOWN });
+
+export const useMemberRecord = (id) =>
+  useRead(`/memberships/${encodeURIComponent(id)}`, { entities: SHOWN });
+
+export const useEnterMember = (associationId, options) =>
+  useWrite({
+    send: (member, id) => api.post(listOf(associationId), { ...member, id }),
+    entities: CHANGED,
+    ...options,
+  });
+
+export const useChangeMembership = (id, options) =>
+  useWrite({
+    send: (changes) => api.patch(`/memberships/${id}`, changes),
+    entities: CHANGED,
+    ...options,
+  });
+
+export const shareMemberSheet = (associationId, name) =>
+  shareApiFile(`${listOf(associationId)}.csv`, { name: `${name}.csv`, type: 'text/csv' });

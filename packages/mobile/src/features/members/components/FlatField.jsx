@@ -1,0 +1,54 @@
+import { readFlat, writeFlat } from '@ograda/shared/flats';
+import { useId, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FieldFrame, Input } from '../../../components/ui';
+
+const PARTS = ['number', 'block', 'stair'];
+
+/** The label for what was typed. Reading it back drops a typed "ap." or a leading zero. */
+function labelFor(typed) {
+  const parts = readFlat(writeFlat(typed));
+  return Object.values(typed).some((part) => part.trim()) ? writeFlat(parts) : '';
+}
+
+/** The form's `unitLabel`, asked for as a number, a block and a stair. */
+export function FlatField({ form, hint, autoFocus, onSubmit }) {
+  const { t } = useTranslation('members');
+  const noteId = useId();
+  const { field, fieldState } = useController({ control: form.control, name: 'unitLabel' });
+  const [typed, setTyped] = useState(() => readFlat(field.value));
+  const error = fieldState.error && {
+    message: fieldState.error.message === 'too_long' ? 'too_long' : 'flat_number',
+  };
+
+  function change(parts) {
+    setTyped(parts);
+    field.onChange(labelFor(parts));
+  }
+
+  return (
+    <FieldFrame hint={hint ?? t('flat.hint')} error={error} noteId={noteId}>
+      <View className="flex-row items-end gap-2">
+        {PARTS.map((part) => (
+          <FieldFrame
+            key={part}
+            label={t(`flat.${part}`)}
+            className={part === 'number' ? 'flex-[4]' : 'flex-[3]'}
+          >
+            <Input
+              capitals
+              aria-label={t(`flat.${part}`)}
+              aria-describedby={noteId}
+              value={typed[part]}
+              onChangeText={(text) => change({ ...typed, [part]: text })}
+              onSubmitEditing={onSubmit}
+              {...(part === 'number' && { ref: field.ref, autoFocus, invalid: Boolean(error) })}
+            />
+          </FieldFrame>
+        ))}
+      </View>
+    </FieldFrame>
+  );
+}
