@@ -26,7 +26,8 @@ create table gate_plates (
   -- The gate's own last word. Null if it does not hold the plate.
   answer text check (answer in ('pending', 'present', 'rejected')),
   owned boolean not null default false,
-  sent boolean not null default false,
+  -- Null while the plate has yet to be sent, or sent again.
+  sent_at timestamptz,
   sent_until timestamptz,
   removed_at timestamptz,
   -- Raised by each request that writes the row, so that a worker never writes over one.

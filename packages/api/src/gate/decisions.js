@@ -21,7 +21,7 @@ export function chooseCall(plate, held) {
   if (!held) return plate.wanted ? 'put' : null;
   if (!plate.owned) return null;
   if (!plate.wanted) return 'remove';
-  return plate.sent && plate.sentUntil?.getTime() === plate.wantedUntil?.getTime() ? null : 'put';
+  return plate.sentAt && plate.sentUntil?.getTime() === plate.wantedUntil?.getTime() ? null : 'put';
 }
 
 const answered = (plate, gateState, now) =>
@@ -60,12 +60,13 @@ export function settlePlate(plate, outcome, now) {
   const { held, call, reply } = outcome;
   const answer = reply ? reply.state : held;
   const facts = { answer, isLost: !held && plate.answer, isUnsent: call && !reply };
+  const sentAt = call === 'put' && reply ? now : null;
   const isGone = plate.owned && !plate.wanted && !answer;
   return {
     ...plate,
     answer,
     ...(plate.wanted ? labelOf(plate, facts, now) : NO_LABEL),
-    ...(call && { owned: true, sent: call === 'put' && !!reply, sentUntil: plate.wantedUntil }),
+    ...(call && { owned: true, sentAt, sentUntil: plate.wantedUntil }),
     ...(isGone ? ownershipAfterRemoval(plate, now) : { removedAt: null }),
   };
 }

@@ -19,7 +19,7 @@ export const listGatePlates = (db, now, { associationId, manual }) =>
   db.rows(
     `select number, w.number is not null as wanted, w.wanted_from, w.wanted_until,
        g.gate_state, g.gate_checked_at, g.checking_since, g.told_state, g.answer,
-       g.owned is true as owned, g.sent is true as sent, g.sent_until, g.removed_at,
+       g.owned is true as owned, g.sent_at, g.sent_until, g.removed_at,
        coalesce(g.version, 0) as version
      from (${WANTED}) w
      full join (select * from gate_plates where association_id = $2) g using (number)`,
@@ -49,11 +49,11 @@ export const listHolders = (tx, associationId, numbers) =>
 export const saveOwnership = (db, associationId, numbers) =>
   db.run(
     `insert into gate_plates (association_id, number, owned) select $1, unnest($2::text[]), true
-     on conflict (association_id, number) do update set owned = true, sent = false, removed_at = null`,
+     on conflict (association_id, number) do update set owned = true, sent_at = null, removed_at = null`,
     [associationId, numbers],
   );
 
-const SETTLED = `gate_state, gate_checked_at, checking_since, told_state, answer, owned, sent,
+const SETTLED = `gate_state, gate_checked_at, checking_since, told_state, answer, owned, sent_at,
   sent_until, removed_at`;
 
 /** Saves the plates that no request has written since they were read, and returns their numbers. */
@@ -62,8 +62,8 @@ export async function saveGatePlates(tx, associationId, plates) {
     `insert into gate_plates as g (association_id, number, version, ${SETTLED})
      select $1, plate.* from jsonb_to_recordset($2) as plate (number text, version int,
        "gateState" text, "gateCheckedAt" timestamptz, "checkingSince" timestamptz,
-       "toldState" text, answer text, owned boolean, sent boolean, "sentUntil" timestamptz,
-       "removedAt" timestamptz)
+       "toldState" text, answer text, owned boolean, "sentAt" timestamptz,
+       "sentUntil" timestamptz, "removedAt" timestamptz)
      on conflict (association_id, number) do update
        set (${SETTLED}) = (${SETTLED.replace(/\w+/g, 'excluded.$&')})
        where g.version = excluded.version
@@ -84,7 +84,7 @@ export const saveAsChecking = (tx, associationId, number) =>
      values ($2, $3, 'checking', ${NOW}, 1)
      on conflict (association_id, number) do update
        set gate_state = 'checking', checking_since = ${NOW}, gate_checked_at = null,
-         told_state = null, sent = false, version = g.version + 1`,
+         told_state = null, sent_at = null, version = g.version + 1`,
     [tx.now, associationId, number],
   );
 
@@ -99,7 +99,7 @@ export const saveAnswer = (tx, associationId, number, answer) =>
 /** Writes nothing, and says so, unless the gate holds someone else's entry for the plate. */
 export const saveTakeOver = (tx, associationId, number) =>
   tx.run(
-    `update gate_plates set owned = true, sent = false, version = version + 1
+    `update gate_plates set owned = true, sent_at = null, version = version + 1
      where association_id = $1 and number = $2 and not owned and answer is not null`,
     [associationId, number],
   );

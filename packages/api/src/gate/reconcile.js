@@ -12,7 +12,7 @@ function withStrangers(plates, held) {
   const known = new Set(plates.map(({ number }) => number));
   const strangers = [...(held?.keys() ?? [])].filter((number) => !known.has(number));
   return plates.concat(
-    strangers.map((number) => ({ number, wanted: false, owned: false, sent: false, version: 0 })),
+    strangers.map((number) => ({ number, wanted: false, owned: false, version: 0 })),
   );
 }
 

@@ -36,7 +36,7 @@ export function nextVisitAt(site, { plates, hasCallsLeft, nextPassEdge }, now) {
   const isWorthAsking = !site.manual && !site.silentSince;
   for (const plate of plates.filter(({ gateState }) => gateState === 'checking')) {
     within(givenUpAt(plate) - now);
-    if (isWorthAsking) within(backOff(plate.checkingSince, now));
+    if (isWorthAsking) within(backOff(Math.max(plate.checkingSince, plate.sentAt), now));
   }
   return new Date(now.getTime() + wait);
 }
