@@ -1,6 +1,7 @@
 import { wakeSite } from '../../src/gate/sites.js';
-import { HOUR, MINUTE, SECOND } from '../../src/lib/clock.js';
+import { MINUTE, SECOND } from '../../src/lib/clock.js';
 import { bodyOf } from './client.js';
+import { requestPass } from './passes.js';
 
 const platesPath = ({ membershipId }) => `/memberships/${membershipId}/plates`;
 
@@ -11,6 +12,12 @@ export const readPlates = async (member) => (await member.read(platesPath(member
 /** A member's labels, by number. */
 export const labelsOf = async (member) =>
   Object.fromEntries((await readPlates(member)).map((plate) => [plate.number, plate.gateState]));
+
+export const gatePath = ({ associationId }) => `/associations/${associationId}/gate`;
+
+/** The numbers in one of the lists of Admin › Gate. */
+export const gateList = async (admin, list) =>
+  (await admin.read(`${gatePath(admin)}/plates?list=${list}`)).items.map(({ number }) => number);
 
 /** The titles of a person's notifications of one kind, oldest first. */
 export async function noticeTitles(person, kind) {
@@ -49,11 +56,8 @@ export function parkingSteps({ clock, db, gate, runJobs }) {
         .sort(),
 
     /** A pass that starts and ends so many hours from now. */
-    issuePass(member, plate, from, to) {
-      const [startsAt, endsAt] = [from, to].map((hours) => new Date(+clock.now() + hours * HOUR));
-      const pass = { plate, guestName: 'Dan', startsAt, endsAt };
-      return bodyOf(member.post(`/associations/${member.associationId}/passes`, pass));
-    },
+    issuePass: (host, plate, from, to) =>
+      bodyOf(requestPass(host, clock.now(), { plate, startsIn: from, hours: to - from })),
 
     /** An entry made at the barrier's own console. */
     async enterAtConsole({ associationId }, plate) {
