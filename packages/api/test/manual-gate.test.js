@@ -1,0 +1,149 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY, HOUR } from '../src/lib/clock.js';
+import { startApi } from './support/api.js';
+import { bodyOf, outcomeOf } from './support/client.js';
+import {
+  gateList,
+  gatePath,
+  labelsOf,
+  noticeTitles,
+  parkingSteps,
+  postPlate,
+} from './support/parking.js';
+
+const api = await startApi();
+const { gate, mailer, newAdmin, newResident, runJobs } = api;
+const { heldFor, issuePass, letGateLearn, letPass, letRoutineVisitCome } = parkingSteps(api);
+
+async function manualSite() {
+  const admin = await newAdmin();
+  gate.setConnected(admin.associationId, false);
+  await runJobs();
+  return { admin, ana: await newResident(admin) };
+}
+
+const tick = (admin, number, answer = 'recognised') =>
+  admin.put(`${gatePath(admin)}/plates/${number}`, { answer });
+
+async function addAndWait(member, number) {
+  const plate = await bodyOf(postPlate(member, number));
+  await runJobs();
+  return plate;
+}
+
+const tasksOf = async (admin) =>
+  (await admin.read(`/associations/${admin.associationId}/summary`)).waiting.gate;
+
+test('a resident can see that the gate is manual before adding anything', async () => {
+  const { ana } = await manualSite();
+  assert.equal((await ana.read('/me/memberships')).items[0].association.manualGate, true);
+});
+
+test("the admin's tick is the gate's answer, and a deleted plate is listed until it is off", async () => {
+  const { admin, ana } = await manualSite();
+  const { id } = await addAndWait(ana, 'B123ABC');
+  assert.deepEqual([await gateList(admin, 'to_add'), await tasksOf(admin)], [['B123ABC'], 1]);
+
+  await bodyOf(tick(admin, 'B123ABC'));
+  assert.deepEqual([await gateList(admin, 'to_add'), await tasksOf(admin)], [[], 0]);
+  await runJobs();
+  assert.deepEqual(await labelsOf(ana), { B123ABC: 'recognised' });
+
+  await ana.delete(`/plates/${id}`);
+  await letPass(DAY);
+  assert.deepEqual([await gateList(admin, 'to_remove'), await tasksOf(admin)], [['B123ABC'], 1]);
+  await bodyOf(admin.delete(`${gatePath(admin)}/plates/B123ABC`));
+  await runJobs();
+  assert.deepEqual((await admin.read(gatePath(admin))).counts, {
+    to_add: 0,
+    to_remove: 0,
+    foreign: 0,
+  });
+  assert.deepEqual(await noticeTitles(admin, 'gate'), [
+    'A plate to enter at the gate',
+    'A plate to take off the gate',
+  ]);
+});
+
+test('a plate that the barrier refuses is not recognised, and Try again asks the admin anew', async () => {
+  const { admin, ana } = await manualSite();
+  const { id } = await addAndWait(ana, 'B10REF');
+  await tick(admin, 'B10REF', 'not_recognised');
+  await runJobs();
+  assert.deepEqual([await labelsOf(ana), await tasksOf(admin)], [{ B10REF: 'not_recognised' }, 0]);
+
+  await ana.post(`/plates/${id}/retry`);
+  await runJobs();
+  assert.deepEqual([await labelsOf(ana), await tasksOf(admin)], [{ B10REF: 'checking' }, 1]);
+});
+
+test('a plate deleted before its tick is withdrawn, and a late tick lists it to be taken off', async () => {
+  const { admin, ana } = await manualSite();
+  const { id } = await addAndWait(ana, 'B20LAT');
+  await ana.delete(`/plates/${id}`);
+  await runJobs();
+  assert.equal(await tasksOf(admin), 0);
+
+  await bodyOf(tick(admin, 'B20LAT'));
+  await letPass(2 * HOUR);
+  assert.deepEqual(await gateList(admin, 'to_remove'), ['B20LAT']);
+});
+
+test('a pass is listed and mailed as soon as it is made, and is not overdue before it starts', async () => {
+  const { admin, ana } = await manualSite();
+  const { id, startsAt, endsAt } = await issuePass(ana, 'IS44DAN', 72, 74);
+  await runJobs();
+  assert.match((await mailer.messagesTo(admin.email))[0].text, /enter IS 44 DAN at the gate/);
+
+  await letPass(2 * DAY);
+  const [entry] = (await admin.read(`${gatePath(admin)}/plates`)).items;
+  assert.deepEqual(
+    [entry.gateState, entry.member.id, entry.pass],
+    ['checking', ana.membershipId, { id, guestName: 'Dan', startsAt, endsAt }],
+  );
+
+  await tick(admin, 'IS44DAN');
+  await letPass(2 * DAY);
+  assert.deepEqual(await gateList(admin, 'to_remove'), ['IS44DAN']);
+});
+
+test('an admin is not notified of a plate that they added themselves', async () => {
+  const { admin } = await manualSite();
+  await addAndWait(admin, 'B30OWN');
+  assert.deepEqual([await tasksOf(admin), await noticeTitles(admin, 'gate')], [1, []]);
+});
+
+test('a manual gate keeps working while the access system is down', async (t) => {
+  const { admin, ana } = await manualSite();
+  t.after(() => gate.answerAll('recognised'));
+  gate.answerAll('down');
+  await addAndWait(ana, 'B40DWN');
+  await tick(admin, 'B40DWN');
+  await letPass(HOUR);
+  assert.deepEqual(await labelsOf(ana), { B40DWN: 'recognised' });
+  assert.equal((await admin.read(gatePath(admin))).silentSince, null);
+});
+
+test('once the barrier is connected it gets every plate, and ticks are refused', async () => {
+  const { admin, ana } = await manualSite();
+  await addAndWait(ana, 'B50CON');
+  gate.setConnected(admin.associationId, true);
+  await letRoutineVisitCome();
+  await letGateLearn();
+  assert.deepEqual([heldFor(admin), await labelsOf(ana)], [['B50CON'], { B50CON: 'recognised' }]);
+  assert.equal(outcomeOf(await tick(admin, 'B50CON', 'not_recognised')), '403 not_allowed');
+  assert.equal(outcomeOf(await admin.delete(`${gatePath(admin)}/plates/B50CON`)), '404 not_found');
+});
+
+test('only a plate that was asked for can be ticked, and the list pages by number', async () => {
+  const { admin, ana } = await manualSite();
+  for (const number of ['B99NON', '%00'])
+    assert.equal(outcomeOf(await tick(admin, number)), '404 not_found');
+
+  for (const number of ['B63PAG', 'B61PAG', 'B62PAG']) await addAndWait(ana, number);
+  const first = await admin.read(`${gatePath(admin)}/plates?limit=2`);
+  const second = await admin.read(`${gatePath(admin)}/plates?limit=2&cursor=${first.next}`);
+  const numbers = [...first.items, ...second.items].map(({ number }) => number);
+  assert.deepEqual([numbers, second.next], [['B61PAG', 'B62PAG', 'B63PAG'], null]);
+});
