@@ -2,6 +2,7 @@ import { LOCALE_CODES } from '@ograda/shared/accounts';
 import { readFilesUnder, readLocaleFiles } from './support/locale-files';
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
+const KEY_OR_CHOICE_OF_TWO = /\bt\(\s*(?:[^(),`?]+ \? '([^']+)' : )?'([^']+)'/g;
 
 const flatten = (texts, prefix) =>
   Object.entries(texts).flatMap(([key, text]) =>
@@ -29,8 +30,9 @@ describe.each(['mobile', 'api'])('the texts of %s', (workspace) => {
   test.each(LOCALE_CODES)('%s has every key, plural form and placeholder', (language) => {
     const forms = new Intl.PluralRules(language).resolvedOptions().pluralCategories;
     const wanted = new Map(english);
-    for (const key of english.keys()) {
-      if (!PLURAL.test(key)) continue;
+    for (const [key, text] of english) {
+      const isPlural = key.endsWith('_one') || (key.endsWith('_other') && text.includes('{{count'));
+      if (!isPlural) continue;
       const inForm = (form) => key.replace(PLURAL, `_${form}`);
       for (const form of forms)
         wanted.set(inForm(form), english.get(inForm(form)) ?? english.get(inForm('other')));
@@ -60,7 +62,8 @@ test('every key that the app names exists', () => {
   const everyFeature = [...new Set(keys.map((key) => key.split(':')[0]))];
   const exists = (wanted) =>
     keys.some((key) => key === wanted || key.startsWith(`${wanted}_`) || key === `${wanted}.0`);
-  const found = (source, pattern) => [...source.matchAll(pattern)].map(([, match]) => match);
+  const found = (source, pattern) =>
+    [...source.matchAll(pattern)].flatMap(([, ...groups]) => groups.filter(Boolean));
 
   const missing = ['mobile/app', 'mobile/src']
     .flatMap((folder) => readFilesUnder(folder, /\.jsx?$/))
@@ -68,7 +71,7 @@ test('every key that the app names exists', () => {
       const named = found(source, /useTranslation\('([\w-]+)'/g);
       // A file that is handed its `t` may be using any feature's texts.
       const features = source.includes('useTranslation(') ? [...named, 'common'] : everyFeature;
-      return found(source, /\bt\(\s*'([^']+)'/g)
+      return found(source, KEY_OR_CHOICE_OF_TWO)
         .filter((key) => !exists(key) && !features.some((feature) => exists(`${feature}:${key}`)))
         .map((key) => `${file}: ${key}`);
     });

@@ -1,4 +1,4 @@
-import { daysFromToday, formatDay, formatNearDay, joinFacts } from '../../lib/format';
+import { daysFromToday, formatDay, joinFacts } from '../../lib/format';
 
 const ENDS_SOON_DAYS = 7;
 
@@ -11,6 +11,15 @@ export function greeting(t, { name }) {
 
 const waitingWork = ({ waiting }) => Object.entries(waiting).filter(([, count]) => count > 0);
 
+function paymentDue(t, { status, validTo }) {
+  if (status === 'none') return null;
+  if (status === 'expired') return t('fact.expired');
+  const count = daysFromToday(validTo);
+  if (count > ENDS_SOON_DAYS) return null;
+  if (count > 1) return t('fact.endsIn', { count });
+  return t(count === 1 ? 'fact.endsTomorrow' : 'fact.endsToday');
+}
+
 /** The one thing that the user most needs to know, or that all is well. */
 export function mostUrgent(t, { status, subscription, home }, view) {
   if (status === 'pending') {
@@ -22,15 +31,8 @@ export function mostUrgent(t, { status, subscription, home }, view) {
   if (notRecognised > 1) return t('fact.carsStuck');
   if (notRecognised === 1) return t(total === 1 ? 'fact.onlyCarStuck' : 'fact.oneCarStuck');
 
-  if (!home.transferPending) {
-    if (subscription.status === 'expired') return t('fact.expired');
-    if (subscription.status === 'active' && daysFromToday(subscription.validTo) <= ENDS_SOON_DAYS) {
-      const count = daysFromToday(subscription.validTo);
-      return count > 1
-        ? t('fact.endsIn', { count })
-        : t('fact.ends', { day: formatNearDay(subscription.validTo) });
-    }
-  }
+  const due = paymentDue(t, subscription);
+  if (due) return home.transferPending ? t('fact.transferPending') : due;
   if (home.tickets?.unreadReplies > 0) return t('fact.reply');
   if (view === 'admin') return t(waitingWork(home).length > 0 ? 'fact.adminWork' : 'fact.allWell');
   return t(total === 0 ? 'fact.noCar' : 'fact.allWell');

@@ -1,0 +1,99 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { api } from '../src/lib/api';
+import { html } from '../src/lib/html';
+import { chooseFile, choosePhotos } from '../src/lib/pickers';
+import { shareApiFile, shareAsPdf } from '../src/lib/share';
+
+const mockDisk = new Map();
+
+jest.mock('expo-document-picker');
+jest.mock('expo-image-picker');
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+jest.mock('expo-file-system', () => {
+  function File(...parts) {
+    const uri = parts.map((part) => part.uri ?? part).join('/');
+    return {
+      uri,
+      exists: mockDisk.has(uri),
+      size: mockDisk.get(uri)?.length,
+      create: () => mockDisk.set(uri, []),
+      write: (bytes) => mockDisk.set(uri, bytes),
+      bytes: async () => mockDisk.get(uri),
+      delete: () => mockDisk.delete(uri),
+    };
+  }
+  return { File, Directory: File, Paths: { cache: 'cache' } };
+});
+
+function putOnDisk(uri, size) {
+  mockDisk.set(uri, new Uint8Array(size));
+  return { uri };
+}
+
+beforeEach(() => mockDisk.clear());
+
+test('a detailed HEIC portrait becomes one JPEG under 600 kB', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [putOnDisk('a.heic', 3e6)] });
+  const picture = ({ height }) => ({
+    resize: picture,
+    renderAsync: async () => ({
+      width: height * 0.75,
+      height,
+      release() {},
+      saveAsync: async ({ format }) => putOnDisk(`${height}.${format}`, height * 350),
+    }),
+  });
+  ImageManipulator.manipulate.mockReturnValue(picture({ height: 4032 }));
+
+  expect(await choosePhotos({ from: 'library' })).toEqual([
+    { uri: '1600.jpeg', name: 'photo.jpg', type: 'image/jpeg', size: 560_000 },
+  ]);
+  expect([...mockDisk.keys()]).toEqual(['1600.jpeg']);
+});
+
+test('a denied camera says so, and a cancelled picker gives nothing', async () => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+  await expect(choosePhotos({ from: 'camera' })).rejects.toMatchObject({ code: 'camera_denied' });
+
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+  expect(await choosePhotos({ from: 'library' })).toEqual([]);
+});
+
+test('a file over 10 MB is refused before it is sent', async () => {
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: 'deed.pdf', size: 11e6 }] });
+  await expect(chooseFile()).rejects.toMatchObject({ code: 'too_large' });
+});
+
+test('a page is shared as an A4 PDF under a safe name, with its text kept as text', async () => {
+  printToFileAsync.mockResolvedValue(putOnDisk('printed.pdf', 10));
+  await shareAsPdf(html`<h1>${'<Tei> & Co'}</h1>`, { name: 'Afiș A/B.pdf' });
+
+  expect(printToFileAsync).toHaveBeenCalledWith({
+    html: '<h1>&lt;Tei&gt; &amp; Co</h1>',
+    width: 595,
+    height: 842,
+  });
+  expect(shareAsync.mock.lastCall).toMatchObject([
+    'cache/shared/Afiș-A-B.pdf',
+    { mimeType: 'application/pdf' },
+  ]);
+});
+
+test('a proof is on the phone only while its share sheet is open', async () => {
+  jest.spyOn(api, 'get').mockResolvedValue(new ArrayBuffer(8));
+  let shared;
+  shareAsync.mockImplementation(async (uri) => (shared = mockDisk.get(uri)));
+
+  await shareApiFile('/documents/1/file', { name: 'deed.pdf', cache: false });
+  expect(shared).toHaveLength(8);
+  expect(mockDisk.size).toBe(0);
+});
