@@ -44,6 +44,7 @@ export const paymentDetailAnswer = paymentAnswer.extend({
 const quote = z.strictObject({
   amountRon: z.number(),
   pricePerMonthRon: z.number(),
+  months: z.int(),
   methods: z.array(z.enum(PAYMENT_METHODS)).describe('Empty under the other billing mode'),
   pendingTransferId: z.guid().nullable(),
 });

@@ -7,7 +7,7 @@ import { extendValidTo } from './validity.js';
 const readTerms = (db, now, { associationId, membershipId, months }, unitCount) =>
   db.row(
     `select price_per_month_ron * $4::int * $5::int as amount_ron, price_per_month_ron,
-       billing_mode, iban, unit_count, ${TODAY} as today,
+       $4::int as months, billing_mode, iban, unit_count, ${TODAY} as today,
        ${pendingTransferIdSql('$3')} as pending_transfer_id
      from associations where id = $2`,
     [now, associationId, membershipId ?? associationId, months, unitCount],
@@ -54,6 +54,7 @@ function methodsFor(stores, { billingMode, iban, amountRon }, mode) {
 const quoteOf = (stores, terms, mode) => ({
   amountRon: Number(terms.amountRon),
   pricePerMonthRon: Number(terms.pricePerMonthRon),
+  months: terms.months,
   methods: methodsFor(stores, terms, mode),
   pendingTransferId: terms.pendingTransferId,
 });

@@ -6,6 +6,7 @@ import { followChanges } from '../../../lib/live-updates';
 import { queryClient } from '../../../lib/query-client';
 import { savedCacheFor } from '../../../lib/saved-cache';
 import { useIsWide } from '../../../theme';
+import { PurchaseDelivery } from '../../billing/components/PurchaseDelivery';
 import { PushDelivery } from '../../notifications/components/PushDelivery';
 import { useLocaleOnAccount } from '../../settings/api';
 import { Sidebar } from './Sidebar';
@@ -26,6 +27,7 @@ export function SignedIn({ session: { token, user }, children }) {
           <View className="flex-1">{children}</View>
         </View>
         <PushDelivery />
+        <PurchaseDelivery />
       </MembershipProvider>
     </PersistQueryClientProvider>
   );

@@ -1,0 +1,1 @@
+export { CollectiveCheckout as default } from '../../../../src/features/billing/components/CollectiveCheckout';

@@ -1,0 +1,1 @@
+export { AdminBilling as default } from '../../../../src/features/billing/components/AdminBilling';

@@ -1,0 +1,80 @@
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, QueryView, Row, RowGroup, Screen, Text } from '../../../components/ui';
+import { useMembership } from '../../../contexts/Membership';
+import { formatDay, formatRon } from '../../../lib/format';
+import { usePayment } from '../api';
+import { shareConfirmation } from '../confirmation';
+import { isPendingTransfer, listPaymentFacts } from '../facts';
+import { CountedFlats } from './CountedFlats';
+import { CancelPaymentButton, ConfirmTransferButton, ReversePaymentButton } from './PaymentActions';
+import { PaymentStatus } from './PaymentRow';
+import { TransferDetails } from './TransferDetails';
+
+function explainStatus(t, { status, method, failure, reason, expiresAt }) {
+  if (status === 'succeeded') return null;
+  if (status === 'reversed') return t('reverse.because', { reason });
+  if (method !== 'transfer') return failure ? t('store.failed') : t('store.pendingText');
+  if (failure) return t(`failures.${failure}`);
+  return t('transfer.deadline', { day: formatDay(expiresAt) });
+}
+
+function PaymentFacts({ payment }) {
+  const { t } = useTranslation('billing');
+  const explanation = explainStatus(t, payment);
+  return (
+    <>
+      <Card dark flush className="gap-2 p-5">
+        <PaymentStatus payment={payment} />
+        <Text variant="headline">{formatRon(payment.amountRon)}</Text>
+        {explanation && <Text tone="muted">{explanation}</Text>}
+      </Card>
+      <RowGroup>
+        {listPaymentFacts(t, payment).map(([label, value]) => (
+          <Row key={label} caption={label} title={value} />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+export function PaymentDetail({ id }) {
+  const { t } = useTranslation('billing');
+  const { memberships } = useMembership();
+  const query = usePayment(id);
+  const payment = query.data;
+  // A link can lead here from any of the user's associations.
+  const viewer = memberships.find(({ associationId }) => associationId === payment?.associationId);
+  const isAdmin = viewer?.role === 'admin';
+
+  function renderMainAction() {
+    if (isAdmin && isPendingTransfer(payment)) return <ConfirmTransferButton payment={payment} />;
+    if (payment.status !== 'succeeded') return null;
+    const share = () => shareConfirmation(t, payment);
+    return <Button icon={Share2} label={t('confirmation.share')} onPress={share} />;
+  }
+
+  function renderBody({ status, membershipId, iban, unitLabels }) {
+    const isPayer = !isAdmin || !membershipId || membershipId === viewer.id;
+    const isToBeSent = isPayer && isPendingTransfer(payment) && iban;
+    return (
+      <>
+        {isToBeSent ? <TransferDetails payment={payment} /> : <PaymentFacts payment={payment} />}
+        {!membershipId && <CountedFlats units={unitLabels.map((unitLabel) => ({ unitLabel }))} />}
+        {status === 'pending' && <CancelPaymentButton payment={payment} />}
+        {status === 'succeeded' && isAdmin && <ReversePaymentButton payment={payment} />}
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      label={payment?.beneficiary}
+      title={payment?.unitCount ? t('collective.title') : t('payment.title')}
+      back={isAdmin ? '/admin/billing' : '/parking'}
+      footer={viewer && renderMainAction()}
+    >
+      <QueryView query={query}>{renderBody}</QueryView>
+    </Screen>
+  );
+}
