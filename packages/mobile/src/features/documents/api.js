@@ -1,0 +1,34 @@
+import { api } from '../../lib/api';
+import { useRead } from '../../lib/reads';
+import { postMultipart } from '../../lib/upload';
+import { useWrite } from '../../lib/writes';
+
+const entities = ['document', 'membership'];
+
+export const useProofs = (membershipId) =>
+  useRead(`/memberships/${membershipId}/documents`, { entities });
+
+/** Saves the flat first, so that the admin never sees the proof without it. */
+export const useSendProof = (membership, { onProgress, ...options }) =>
+  useWrite({
+    async send({ unitLabel = membership.unitLabel, type, file }, id) {
+      const path = `/memberships/${membership.id}`;
+      onProgress(0);
+      if (unitLabel !== membership.unitLabel) await api.patch(path, { unitLabel });
+      return postMultipart(`${path}/documents`, {
+        fields: { id, type },
+        files: { file },
+        onProgress,
+      });
+    },
+    entities,
+    fieldFor: { file_type: 'file', too_large: 'file' },
+    ...options,
+  });
+
+export const useDecideProof = (documentId, options) =>
+  useWrite({
+    send: (decision) => api.patch(`/documents/${documentId}`, decision),
+    entities,
+    ...options,
+  });
