@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { allow } from '../lib/access-rules.js';
+import { phrase } from '../lib/wording.js';
+import { MEMBER_COLUMNS, PAYMENT_COLUMNS } from './columns.js';
+import { sendCsv } from './csv.js';
+import { findLocale, memberPages, paymentPages } from './queries.js';
+
+const SHEETS = [
+  { name: 'payments.csv', of: 'All payments', columns: PAYMENT_COLUMNS, read: paymentPages },
+  { name: 'memberships.csv', of: 'The members', columns: MEMBER_COLUMNS, read: memberPages },
+];
+
+/** Looks each word up once, however many rows have it. */
+function wordsIn(locale) {
+  const known = {};
+  return (key) => (known[key] ??= phrase(locale, `sheet.${key}`));
+}
+
+export async function routes(app, { db, clock }) {
+  for (const { name, of, columns, read } of SHEETS) {
+    app.get(`/associations/:id/${name}`, {
+      config: { access: allow.admin('associations') },
+      schema: {
+        summary: `${of}, as CSV for a Romanian Excel, in the caller's language`,
+        produces: ['text/csv'],
+        response: { 200: z.file() },
+      },
+      async handler({ params, caller }, reply) {
+        const word = wordsIn(await findLocale(db, caller.userId));
+        const cells = Object.values(columns);
+        return sendCsv(reply, {
+          name,
+          titles: Object.keys(columns).map((column) => word(`column.${column}`)),
+          pages: read(db, params.id, clock.now()),
+          toRow: (item) => cells.map((cellOf) => cellOf(item, word)),
+        });
+      },
+    });
+  }
+}
