@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { STORE_SETTING_NEEDS, STORE_SETTINGS } from './adapters/stores.js';
 
 const text = z.string();
 const webAddress = z.url({ protocol: /^https?$/ }).overwrite((url) => url.replace(/\/+$/, ''));
@@ -31,6 +32,7 @@ const settings = z.object({
   APPLE_TEAM_ID: text.optional().describe('the Apple developer team'),
   APPLE_KEY_ID: text.optional().describe('the id of the Sign in with Apple key'),
   APPLE_PRIVATE_KEY: text.optional().describe('that key, as PEM text'),
+  ...STORE_SETTINGS,
 });
 
 /** Settings that are of no use without others. */
@@ -38,6 +40,7 @@ const NEEDS = {
   GATE_URL: ['GATE_TOKEN'],
   APPLE_KEY_ID: ['APPLE_PRIVATE_KEY'],
   APPLE_PRIVATE_KEY: ['APPLE_TEAM_ID', 'APPLE_KEY_ID'],
+  ...STORE_SETTING_NEEDS,
 };
 
 export class SettingsError extends Error {}

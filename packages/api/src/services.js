@@ -3,6 +3,7 @@ import { createAppleId } from './adapters/apple-id.js';
 import { createDiskFiles } from './adapters/files.js';
 import { createHttpGate } from './adapters/gate.js';
 import { createSmtpMailer } from './adapters/smtp.js';
+import { createStores } from './adapters/stores.js';
 import { readConfig, SettingsError } from './config.js';
 import { systemClock } from './lib/clock.js';
 import { connectDatabase } from './lib/database.js';
@@ -35,6 +36,7 @@ export async function runWithServices(start) {
     clock: systemClock,
     mailer: createSmtpMailer(config),
     gate: createHttpGate(config),
+    stores: createStores(config),
     appleId: createAppleId(config),
     files: createDiskFiles(config),
   };

@@ -7,7 +7,8 @@ import { MAX_PRICE_RON } from './limits.js';
 const PLAIN_AMOUNT = /^(\d+)(?:[.,](\d{1,2}))?$/;
 const GROUPED_AMOUNT = /^(\d{1,3}(?:\.\d{3})+(?=,)|\d{1,3}(?:,\d{3})+(?=\.))[.,](\d{1,2})$/;
 
-function readRon(typed) {
+/** The amount in what was typed, or null. */
+export function readRon(typed) {
   const digits = String(typed).replace(/\s|lei|leu|ron/gi, '');
   const [, whole, bani = '0'] = PLAIN_AMOUNT.exec(digits) ?? GROUPED_AMOUNT.exec(digits) ?? [];
   return whole ? Number(`${whole.replace(/\D/g, '')}.${bani}`) : null;

@@ -10,6 +10,7 @@ export const NOTIFICATION_REFS = {
   // An admin's notice under collective billing carries the association's id instead.
   sub_expiring: 'subscription',
   sub_expired: 'subscription',
+  // A resident's notice of a collective payment carries the association's id instead.
   payment: 'payment',
   transfer_waiting: 'payment',
   iban_changed: 'association',

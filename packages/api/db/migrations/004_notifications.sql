@@ -16,6 +16,7 @@ create index on notifications (user_id, seq);
 create index on notifications (user_id) where read_at is null;
 create index on notifications (mail_due_at) where mail_due_at is not null;
 create index on notifications (created_at);
+create index on notifications (ref_id);
 
 create table history (
   id uuid primary key default gen_random_uuid(),

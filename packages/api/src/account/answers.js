@@ -2,6 +2,10 @@ import { z } from 'zod';
 import { visibleAssociationAnswer, waitingAnswer } from '../associations/answers.js';
 import { documentAnswer } from '../documents/answers.js';
 import { membershipAnswer } from '../members/answers.js';
+import { homeTicketsAnswer } from '../tickets/answers.js';
+
+const recent = (fields) =>
+  z.strictObject({ id: z.guid(), ...fields, createdAt: z.iso.datetime() }).nullable();
 
 export const ownMembershipAnswer = membershipAnswer.extend({
   association: visibleAssociationAnswer,
@@ -9,6 +13,11 @@ export const ownMembershipAnswer = membershipAnswer.extend({
     unread: z.int().describe("The user's unread notifications, in all associations"),
     documentStatus: documentAnswer.shape.status.nullable().describe('Of the latest proof'),
     plates: z.strictObject({ total: z.int(), recognised: z.int(), notRecognised: z.int() }),
+    transferPending: z.boolean(),
+    passes: z.strictObject({ active: z.int(), scheduled: z.int() }),
+    tickets: homeTicketsAnswer,
+    announcement: recent({ title: z.string() }),
+    moveRequest: recent({ plate: z.string() }).describe('One that the member has not answered'),
     waiting: waitingAnswer.nullable().describe('For admins'),
   }),
 });

@@ -1,7 +1,12 @@
+import { RECENT_ANNOUNCEMENT_JSON } from '../announcements/queries.js';
 import { associationJson } from '../associations/queries.js';
 import { WAITING_JSON } from '../associations/summary.js';
+import { pendingTransferIdSql } from '../billing/subscription-sql.js';
 import { MEMBERSHIP_FIELDS } from '../members/directory.js';
+import { WAITING_MOVE_REQUEST_JSON } from '../move-requests/queries.js';
 import { countUnreadSql } from '../notifications/queries.js';
+import { OPEN_PASSES_JSON } from '../passes/queries.js';
+import { HOME_TICKETS_JSON } from '../tickets/counts.js';
 
 const HOME_JSON = `json_build_object(
   'unread', ${countUnreadSql('m.user_id')},
@@ -14,6 +19,11 @@ const HOME_JSON = `json_build_object(
       'notRecognised', count(*) filter (where g.gate_state = 'not_recognised'))
     from plates p left join gate_plates g using (association_id, number)
     where p.membership_id = m.id),
+  'transferPending', ${pendingTransferIdSql('m.id')} is not null,
+  'passes', ${OPEN_PASSES_JSON},
+  'tickets', ${HOME_TICKETS_JSON},
+  'announcement', ${RECENT_ANNOUNCEMENT_JSON},
+  'moveRequest', ${WAITING_MOVE_REQUEST_JSON},
   'waiting', case when m.role = 'admin' then ${WAITING_JSON} end)`;
 
 /** A user's live memberships, each with all that Home shows for it. */

@@ -16,6 +16,7 @@ export const associationAnswer = whilePending.extend({
   iban: z.string().nullable(),
   pricePerMonthRon: z.number(),
   createdBy: z.guid(),
+  manualGate: z.boolean().describe("Whether an admin enters plates at the barrier's console"),
 });
 
 export const visibleAssociationAnswer = z.union([
@@ -23,11 +24,18 @@ export const visibleAssociationAnswer = z.union([
   whilePending.describe('What a pending member sees'),
 ]);
 
-export const waitingAnswer = z.strictObject({ documents: z.int() });
+export const waitingAnswer = z.strictObject({
+  documents: z.int(),
+  transfers: z.int(),
+  tickets: z.int().describe('Those with no answer yet'),
+  gate: z.int().describe('Plates to enter or take off by hand'),
+});
 
 export const summaryAnswer = z.strictObject({
   members: z.record(z.enum(['all', ...MEMBER_FILTERS]), z.int()),
   waiting: waitingAnswer,
+  activePasses: z.int(),
+  openTickets: z.int(),
   oldestDocuments: z.array(
     documentAnswer
       .pick({ id: true, membershipId: true, type: true, createdAt: true })

@@ -1,3 +1,4 @@
+import { manualGateSql } from '../gate/gate-sql.js';
 import { NOW } from '../lib/clock.js';
 
 const PUBLIC_FIELDS = `
@@ -8,7 +9,8 @@ export const associationJson = (isPending) => `
   case when ${isPending} then json_build_object(${PUBLIC_FIELDS})
   else json_build_object(${PUBLIC_FIELDS},
     'unitCount', a.unit_count, 'billingMode', a.billing_mode, 'iban', a.iban,
-    'pricePerMonthRon', a.price_per_month_ron, 'createdBy', a.created_by) end`;
+    'pricePerMonthRon', a.price_per_month_ron, 'createdBy', a.created_by,
+    'manualGate', ${manualGateSql('a.id')}) end`;
 
 export const readAssociation = (db, id, { isPending = false } = {}) =>
   db.value(`select ${associationJson('$2')} from associations a where a.id = $1`, [id, isPending]);

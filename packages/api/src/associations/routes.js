@@ -1,4 +1,5 @@
 import { associationChangeSchema, newAssociationSchema } from '@ograda/shared/associations';
+import { wakeSite } from '../gate/sites.js';
 import { issueInviteCode } from '../invites/codes.js';
 import { allow } from '../lib/access-rules.js';
 import { seatFounder } from '../members/joining.js';
@@ -21,6 +22,7 @@ export async function routes(app, { db, clock }) {
           await insertAssociation(tx, { ...request.body, id });
           await seatFounder(tx, id, request.body.unitLabel);
           await issueInviteCode(tx, id);
+          await wakeSite(tx, id);
         },
         // A founder who repeats the request after leaving is a stranger like any other.
         async read(id) {

@@ -1,11 +1,18 @@
+import { countWaitingTransfersSql } from '../billing/subscription-sql.js';
 import { DOCUMENT_WAITS } from '../documents/queries.js';
+import { gateTasksSql } from '../gate/overview.js';
 import { FILTER_CONDITIONS } from '../members/standing.js';
+import { ACTIVE_PASS_COUNT } from '../passes/queries.js';
+import { OPEN_TICKETS, UNANSWERED_TICKETS } from '../tickets/counts.js';
 
 const OLDEST_PROOFS_SHOWN = 5;
 
 /** How many things of each kind wait for the admins of `associations a`. */
 export const WAITING_JSON = `json_build_object(
-  'documents', (select count(*) from documents d where d.association_id = a.id and ${DOCUMENT_WAITS}))`;
+  'documents', (select count(*) from documents d where d.association_id = a.id and ${DOCUMENT_WAITS}),
+  'transfers', ${countWaitingTransfersSql('a.id')},
+  'tickets', ${UNANSWERED_TICKETS},
+  'gate', ${gateTasksSql('a.id')})`;
 
 const FILTER_COUNTS = Object.entries(FILTER_CONDITIONS)
   .map(([filter, holds]) => `'${filter}', count(*) filter (where ${holds})`)
@@ -19,6 +26,8 @@ export const readSummary = (db, now, id) =>
          from memberships m left join subscriptions s on s.membership_id = m.id
          where m.association_id = $2 and m.live),
        'waiting', ${WAITING_JSON},
+       'activePasses', ${ACTIVE_PASS_COUNT},
+       'openTickets', ${OPEN_TICKETS},
        'oldestDocuments', array(
          select json_build_object('id', d.id, 'membershipId', m.id, 'name', u.name,
            'unitLabel', m.unit_label, 'type', d.type, 'createdAt', iso(d.created_at))

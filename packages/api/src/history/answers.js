@@ -8,6 +8,7 @@ export const historyAnswer = z.strictObject({
   actorId: z.guid().nullable().describe('Null for what Ograda did by itself'),
   actorName: z.string().nullable(),
   membershipId: z.guid().nullable(),
+  memberUserId: z.guid().nullable(),
   memberName: z.string().nullable(),
   createdAt: z.iso.datetime(),
 });

@@ -19,10 +19,10 @@ export const listHistory = (db, column, id, readerId, { cursor, limit }) =>
   db.rows(
     `select h.seq as cursor, h.id, h.action, h.details, h.created_at, h.actor_id, h.membership_id,
        (select name from users where id = h.actor_id) as actor_name,
-       (select u.name from memberships m join users u on u.id = m.user_id
-        where m.id = h.membership_id) as member_name,
+       m.user_id as member_user_id, (select name from users where id = m.user_id) as member_name,
        (select locale from users where id = $2)
-     from history h where h.${column} = $1 and h.seq < $3 order by h.seq desc limit $4`,
+     from history h left join memberships m on m.id = h.membership_id
+     where h.${column} = $1 and h.seq < $3 order by h.seq desc limit $4`,
     [id, readerId, cursor, limit + 1],
   );
 

@@ -43,4 +43,9 @@ formatter.addCached(
  * Placeholders can be formatted: `{{number, plate}}`, and likewise `day`, `moment` and `ron`.
  */
 export const phrase = (locale, key, values = {}) =>
-  i18n.t(key, { lng: locale, context: values.context, count: values.count, replace: values });
+  i18n.t(key, {
+    lng: locale,
+    context: values.context,
+    count: values.count,
+    replace: { ...values, lng: locale },
+  });

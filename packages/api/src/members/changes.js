@@ -1,9 +1,12 @@
 import { changeUser, hasAccount } from '../auth/users.js';
+import { cancelTransfersOf, refreshSubscription } from '../billing/settlement.js';
 import { discardProofsOf } from '../documents/proofs.js';
 import { recordHistory } from '../history/queries.js';
 import { lockAssociation, lockMembership } from '../lib/locks.js';
 import { Refusal } from '../lib/refusal.js';
 import { notifyMembers } from '../notifications/notify.js';
+import { revokePassesOf } from '../passes/issuing.js';
+import { removePlatesOf } from '../plates/changes.js';
 import { findOthers, saveApproval, saveEnding, saveFlat, saveRole } from './queries.js';
 
 /** Takes the locks under which a membership changes. Each function here takes its result. */
@@ -27,6 +30,7 @@ export async function requireAnotherAdmin(tx, member) {
 
 export async function approveMember(tx, member, documentId = member.id) {
   await saveApproval(tx, member.id);
+  await refreshSubscription(tx, member);
   await reportChange(tx, member, {
     action: 'member_approved',
     notice: { kind: 'doc_decided', refId: documentId, params: { context: 'approved' }, mail: true },
@@ -37,6 +41,9 @@ export async function approveMember(tx, member, documentId = member.id) {
 export async function endMembership(tx, member, how) {
   await saveEnding(tx, member.id, how === 'declined' ? 'rejected' : 'removed');
   await discardProofsOf(tx, member.id);
+  await cancelTransfersOf(tx, member.id);
+  await revokePassesOf(tx, member);
+  await removePlatesOf(tx, member);
   await reportChange(tx, member, { action: `member_${how}`, notice: { params: { context: how } } });
 }
 
@@ -47,6 +54,7 @@ export async function removeMembership(tx, member) {
 
 async function moveFlat(tx, member, unitLabel) {
   await saveFlat(tx, member.id, unitLabel);
+  await refreshSubscription(tx, member);
   const action = unitLabel ? 'flat_changed' : 'flat_cleared';
   await reportChange(tx, member, { action, details: { flat: unitLabel } });
 }

@@ -2,7 +2,7 @@ import { idField, typedField } from '@ograda/shared/fields';
 import { z } from 'zod';
 import { SUBSCRIPTION_JSON } from '../billing/subscription-sql.js';
 import { jsonPageOf } from '../lib/paging.js';
-import { readMemberSearch } from './search.js';
+import { matchesAllWords, readMemberSearch } from '../lib/search.js';
 import { CONTACT_REASON_LIST, FILTER_CONDITIONS } from './standing.js';
 
 /** The fields that every view of `memberships m` has, with `subscriptions s` joined. */
@@ -48,9 +48,7 @@ function readCursor(cursor) {
 export const memberCursorField = typedField(readCursor, 'invalid', z.string()).optional();
 
 const MATCHES_SEARCH = `
-  m.sort_name like all (array(
-    select '%' || regexp_replace(fold(word), '[%_\\\\]', '\\\\\\&', 'g') || '%'
-    from unnest($6::text[]) word))
+  ${matchesAllWords('m.sort_name', '$6')}
   or m.flat_key like $7
   or ($8::text is not null and (select strpos(phone, $8) > 0 from users where id = m.user_id))
   or m.id in (select membership_id from plates where association_id = $2 and strpos(number, $9) > 0)`;

@@ -1,4 +1,4 @@
-import { insertNotifications } from './queries.js';
+import { deleteNotificationsAbout, insertNotifications } from './queries.js';
 
 /**
  * @typedef {object} Notice With an `Audience`, one notification for each member in it.
@@ -16,4 +16,10 @@ export async function notifyMembers(tx, notices) {
   for (const { associationId, membershipIds } of reached) {
     tx.announce({ associationId, entity: 'notification', to: membershipIds, evenIfEnded: true });
   }
+}
+
+/** Takes back the notifications about something that is gone. */
+export async function withdrawNotices(tx, { refId, ...audience }) {
+  await deleteNotificationsAbout(tx, [refId]);
+  tx.announce({ ...audience, entity: 'notification' });
 }

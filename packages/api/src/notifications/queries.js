@@ -94,6 +94,9 @@ export const deleteOldNotifications = (db, now) =>
     [now],
   );
 
+export const deleteNotificationsAbout = (tx, refIds) =>
+  tx.run('delete from notifications where ref_id = any($1)', [refIds]);
+
 export const deleteNotificationsOf = (tx, userId) =>
   tx.run('delete from notifications where user_id = $1', [userId]);
 

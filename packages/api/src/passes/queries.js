@@ -1,7 +1,7 @@
 import { passGateStateSql } from '../gate/gate-sql.js';
 import { NOW } from '../lib/clock.js';
 import { jsonPageOf } from '../lib/paging.js';
-import { readMemberSearch } from '../members/search.js';
+import { matchesAllWords, readMemberSearch } from '../lib/search.js';
 import { PASS_CONDITIONS, PASS_END, PASS_STATUS } from './status.js';
 
 /** `passes p`, as the API answers it. */
@@ -31,9 +31,6 @@ export const ACTIVE_PASS_COUNT = `(
 
 export const readPass = (db, now, id) =>
   db.value(`select ${PASS_JSON} from passes p where p.id = $2`, [now, id]);
-
-const matchesAllWords = (column, words) =>
-  `0 < all (select strpos(${column}, fold(word)) from unnest(${words}::text[]) word)`;
 
 const MATCHES_SEARCH = `
   ${matchesAllWords('p.folded_guest_name', '$6')}

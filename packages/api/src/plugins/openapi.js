@@ -17,7 +17,9 @@ const errorAnswer = z.object({
     code: z.enum(REFUSAL_CODES),
     message: z.string(),
     fields: z.record(z.string(), z.string()).optional(),
-    limit: z.string().optional(),
+    limit: z.string().optional().describe('Which limit was passed'),
+    line: z.int().optional().describe('Where a statement could not be read'),
+    value: z.string().optional().describe('What stands there'),
   }),
 });
 

@@ -9,17 +9,8 @@ import {
   dropDatabase,
   localDatabaseUrl,
 } from '../../../../dev/server/local-database.js';
-import { createTestAppleId } from '../../../../dev/server/stand-ins/apple-id.js';
-import { createSettableClock } from '../../../../dev/server/stand-ins/clock.js';
-import { createTestGate } from '../../../../dev/server/stand-ins/gate.js';
-import { createInbox } from '../../../../dev/server/stand-ins/inbox.js';
-import { createTestStores } from '../../../../dev/server/stand-ins/stores.js';
-import { createDiskFiles } from '../../src/adapters/files.js';
-import { readConfig } from '../../src/config.js';
+import { openServicesWithStandIns } from '../../../../dev/server/services.js';
 import { createJobRunner } from '../../src/job-runner.js';
-import { connectDatabase } from '../../src/lib/database.js';
-import { createLog } from '../../src/lib/log.js';
-import { migrateDatabase } from '../../src/lib/migrate.js';
 import { assembleServer } from '../../src/server.js';
 import { createPeople } from './people.js';
 
@@ -38,35 +29,21 @@ async function holdToSchema(request, reply, payload) {
  * The API on a database of its own, with stand-ins for all else, until the test file ends.
  * Jobs run only on `runJobs()`.
  */
-export async function startApi(settings = {}, { makeStores = createTestStores } = {}) {
+export async function startApi(settings = {}, { makeStores } = {}) {
   const database = `ograda_test_${randomUUID().slice(0, 8)}`;
   await createDatabase(database);
-  const config = readConfig({
+  const services = await openServicesWithStandIns({
     DATABASE_URL: localDatabaseUrl(database),
     DATABASE_POOL_SIZE: '5',
     PUBLIC_URL: 'https://ograda.example',
     FILES_DIR: await mkdtemp(join(tmpdir(), 'ograda-files-')),
-    SMTP_URL: 'smtp://127.0.0.1',
-    MAIL_FROM: 'no-reply@ograda.example',
     RATE_LIMIT_PER_MINUTE: '1000000',
     LOG_LEVEL: 'error',
     ...settings,
   });
-  const log = createLog(config);
-  await migrateDatabase(config, log);
+  const { config } = services;
+  if (makeStores) services.stores = makeStores(config);
 
-  const clock = createSettableClock();
-  const services = {
-    config,
-    log,
-    clock,
-    db: connectDatabase(config, log),
-    mailer: createInbox(),
-    gate: createTestGate(clock),
-    stores: makeStores(config),
-    appleId: createTestAppleId(),
-    files: createDiskFiles(config),
-  };
   const app = await assembleServer(services);
   app.addHook('onSend', holdToSchema);
   const url = await app.listen({ host: '127.0.0.1', port: 0 });

@@ -17,3 +17,8 @@ export function readMemberSearch(typed) {
     platePart: plate.length >= MIN_PLATE_PART ? plate : null,
   };
 }
+
+/** SQL: whether a folded `text` holds each of the typed `words`, whose % and _ stay text. */
+export const matchesAllWords = (text, words) => String.raw`${text} like all (array(
+  select '%' || regexp_replace(fold(word), '[%_\\]', '\\\&', 'g') || '%'
+  from unnest(${words}::text[]) word))`;
