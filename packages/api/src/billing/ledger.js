@@ -13,7 +13,10 @@ const CHANGED =
 
 const drawReference = () => `OG${drawCode(INVITE_ALPHABET, 8)}`;
 
-/** Writes pending payments. One with no `amountRon` costs today's price for its months. */
+/**
+ * Writes payments as pending or, those that are `received`, as settled. One with no `amountRon`
+ * costs today's price for its months.
+ */
 export async function insertPayments(tx, associationId, payments) {
   const rows = payments.map((payment) => ({
     ...payment,
@@ -21,12 +24,14 @@ export async function insertPayments(tx, associationId, payments) {
   }));
   const written = await tx.rows(
     `insert into payments (id, association_id, membership_id, unit_count, amount_ron, months, method,
-       reference, iban, created_at)
+       reference, iban, created_at, status, settled_at, turn)
      select new.id, a.id, "membershipId", "unitCount",
        coalesce("amountRon", a.price_per_month_ron * months),
-       months, method, reference, case when method = 'transfer' then a.iban end, ${NOW}
+       months, method, reference, case when method = 'transfer' then a.iban end, ${NOW},
+       case when received then 'succeeded' else 'pending' end,
+       case when received then ${NOW} end, case when received then nextval('payment_turns') end
      from associations a, jsonb_to_recordset($3) as new (id uuid, "membershipId" uuid,
-       "unitCount" int, "amountRon" numeric, months int, method text, reference text)
+       "unitCount" int, "amountRon" numeric, months int, method text, reference text, received boolean)
      where a.id = $2
      on conflict (reference) do nothing ${CHANGED}`,
     [tx.now, associationId, JSON.stringify(rows)],

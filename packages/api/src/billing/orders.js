@@ -3,7 +3,7 @@ import { Refusal } from '../lib/refusal.js';
 import { insertPayments, insertPaymentUnits } from './ledger.js';
 import { quoteOrder } from './quotes.js';
 import { announcePayments, askAdminsToConfirm } from './reports.js';
-import { settlePayments } from './settlement.js';
+import { creditPayments } from './settlement.js';
 
 /** A resident orders only for themselves, and only an admin can say that money has arrived. */
 export function requireRightToOrder(caller, { membershipId, received }) {
@@ -43,6 +43,6 @@ export async function placeOrder(tx, stores, order) {
   if (units) await insertPaymentUnits(tx, associationId, id, units);
   announcePayments(tx, payments);
 
-  if (received) await settlePayments(tx, associationId, [id], 'recorded');
+  if (received) await creditPayments(tx, associationId, payments, 'recorded');
   else if (method === 'transfer') await askAdminsToConfirm(tx, payments);
 }

@@ -28,14 +28,16 @@ async function takeEffect(tx, associationId, payments, params) {
   }
 }
 
-/**
- * Settles those of the association's payments that still can be, and returns their ids. `event`
- * says how, for the history: 'confirmed' by an admin, 'recorded' by one, or 'bought' in a store.
- */
-export async function settlePayments(tx, associationId, ids, event = 'confirmed') {
-  const settled = await markSettled(tx, associationId, ids);
+/** `event` says how they were settled: 'confirmed' or 'recorded' by an admin, or 'bought'. */
+export async function creditPayments(tx, associationId, settled, event) {
   await logPayments(tx, settled, event);
   await takeEffect(tx, associationId, settled, { context: 'settled' });
+}
+
+/** Settles those of the association's payments that still can be, and returns their ids. */
+export async function settlePayments(tx, associationId, ids, event = 'confirmed') {
+  const settled = await markSettled(tx, associationId, ids);
+  await creditPayments(tx, associationId, settled, event);
   return settled.map(({ id }) => id);
 }
 
@@ -44,9 +46,9 @@ export async function settlePayments(tx, associationId, ids, event = 'confirmed'
  * `{ id, membershipId, months, method, amountRon? }`.
  */
 export async function recordPayments(tx, associationId, payments) {
-  await insertPayments(tx, associationId, payments);
-  const ids = payments.map(({ id }) => id);
-  await settlePayments(tx, associationId, ids, 'recorded');
+  const received = payments.map((payment) => ({ ...payment, received: true }));
+  const settled = await insertPayments(tx, associationId, received);
+  await creditPayments(tx, associationId, settled, 'recorded');
 }
 
 /** Cancels those of the payments that are pending. */

@@ -115,6 +115,13 @@ test('with no IBAN a resident is not offered a transfer, but money that came is 
   assert.equal(recorded.status, 'succeeded');
 });
 
+test('another transfer can be recorded beside a pending one, which goes on waiting', async () => {
+  const { id } = await startTransfer(ana);
+  await startTransfer(admin, { membershipId: ana.membershipId, months: 2, received: true });
+  assert.equal((await ana.read(`/payments/${id}`)).status, 'pending');
+  assert.equal(await validToOf(ana), '2027-05-10');
+});
+
 test('admins are reminded once on day 10, and the transfer is cancelled after day 14', async () => {
   const transfer = await startTransfer(ana);
   async function stateAfter(ms) {
