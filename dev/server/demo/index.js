@@ -5,11 +5,22 @@ import { createInbox } from '../stand-ins/inbox.js';
 import { createActor } from './actor.js';
 import { createChance } from './chance.js';
 import { createNeighbours } from './neighbours.js';
+import { planAnnouncements } from './stories/announcements.js';
 import { planComplexes } from './stories/complexes.js';
 import { planGates } from './stories/gates.js';
+import { planGuests, planMoveRequests } from './stories/guests.js';
 import { planPayments } from './stories/payments.js';
 import { planTickets } from './stories/tickets.js';
 import { createTimeline } from './timeline.js';
+
+const STORIES = [
+  planGates,
+  planPayments,
+  planGuests,
+  planMoveRequests,
+  planTickets,
+  planAnnouncements,
+];
 
 /**
  * Fills an empty database with a year in the life of two complexes. It all goes through the API's
@@ -23,7 +34,7 @@ export async function fillWithDemoData(services) {
   }
   if (await db.value('select exists (select from users)')) return;
 
-  console.log('Making the demo data…');
+  console.log('Making the demo data, this once…');
   await db.run('create table if not exists demo_data_unfinished ()');
   gate.answerAll('recognised');
   await playOut({
@@ -58,9 +69,7 @@ async function playOut(services) {
   };
 
   const { teilor, salcami } = planComplexes(stage);
-  planGates(stage, teilor, salcami);
-  planPayments(stage, teilor, salcami);
-  planTickets(stage, teilor, salcami);
+  for (const plan of STORIES) plan(stage, teilor, salcami);
 
   for (const days of [30, 14, 7, 3, 2, 1]) timeline.daysAgo(days, stage.runJobs);
   for (const { actor } of [teilor.admin, teilor.resident, salcami.admin]) {

@@ -63,6 +63,8 @@ export function planComplexes(stage) {
   );
   planNeighbours(stage, teilor, flats, 377);
   planNewcomers(stage, teilor, login('pending', 'Victor Stanciu'));
+  planResidentWithoutAccount(stage, teilor);
+  planTenantWhoLeft(stage, teilor);
 
   const salcami = planRegistration(stage, { actor: dual, on: 160, details: SALCAMI });
   planNeighbours(
@@ -83,17 +85,18 @@ function planNeighbours(stage, complex, flats, posterDay) {
     .filter(() => chance.odds(0.85))
     .map((unitLabel) => {
       const on = chance.odds(0.7)
-        ? posterDay - chance.between(0, 30)
+        ? posterDay - chance.between(0, 12)
         : chance.between(2, posterDay);
       const actor = stage.actor(invent.person());
       const type = chance.odds(0.7) ? 'ownership' : 'tenancy';
       // The file of an older proof has been deleted by now, so the quickest kind to make will do.
       const proof = (on < 30 || chance.odds(0.25)) && { type, asPdf: on >= 30 };
       const plates = Array.from({ length: chance.pick([0, 1, 1, 1, 1, 1, 2, 2]) }, invent.plate);
-      const member = planMovingIn(stage, complex, { actor, on, unitLabel, proof, plates });
+      const inCrowd = { ...stage, daysAgo: stage.oneOfCrowd() };
+      const member = planMovingIn(inCrowd, complex, { actor, on, unitLabel, proof, plates });
 
       const lastVisit = chance.between(1, Math.min(on - 1, 38));
-      stage.daysAgo(lastVisit, () => actor.get(`/associations/${complex.id}`));
+      inCrowd.daysAgo(lastVisit, () => actor.get(`/associations/${complex.id}`));
       return member;
     });
 }
@@ -117,4 +120,26 @@ function planNewcomers(stage, complex, pendingLogin) {
     const member = planJoining(stage, complex, { actor, ...joining });
     if (proof) planProof(stage, complex, member, proof);
   }
+}
+
+function planResidentWithoutAccount(stage, complex) {
+  const { actor } = complex.admin;
+  const details = { name: 'Aurica Zamfir', unitLabel: 'Bl. B, Ap. 1', phone: stage.invent.phone() };
+  const member = { actor, joined: 200, plates: ['IS03ZAM'] };
+
+  stage.daysAgo(member.joined, async () => {
+    member.id = (await actor.post(`/associations/${complex.id}/memberships`, details)).id;
+  });
+  stage.daysAgo(member.joined, addingPlate(stage, complex, member, member.plates[0]));
+  complex.withoutAccount = member;
+}
+
+function planTenantWhoLeft(stage, complex) {
+  const tenant = planMovingIn(stage, complex, {
+    actor: stage.actor(stage.invent.person()),
+    on: 300,
+    unitLabel: 'Bl. C, Ap. 4',
+    plates: [stage.invent.plate()],
+  });
+  stage.daysAgo(8, () => complex.admin.actor.delete(`/memberships/${tenant.id}`));
 }

@@ -4,10 +4,10 @@ import { photographProof, printProof } from '../papers.js';
 // Stories are planned before anything has happened, so the `id` of a complex or of a member is
 // there only for the steps that come after it was made.
 
-/** Plans an association's registration. Its creator is `admin`, and the first of its `members`. */
+/** Plans an association's registration. Its creator is `admin`. */
 export function planRegistration({ daysAgo }, { actor, on, details }) {
   const admin = { actor, joined: on, unitLabel: details.unitLabel };
-  const complex = { ...details, admin, members: [admin] };
+  const complex = { ...details, admin };
 
   daysAgo(on, async () => {
     complex.id = (await actor.post('/associations', details)).id;
@@ -52,7 +52,6 @@ export function planMovingIn(stage, complex, { proof, plates, ...joining }) {
   for (const number of plates)
     stage.daysAgo(member.joined, addingPlate(stage, complex, member, number));
 
-  complex.members.push(member);
   return Object.assign(member, { plates });
 }
 

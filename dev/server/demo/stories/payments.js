@@ -33,11 +33,14 @@ export function planPayments(stage, teilor, salcami) {
     const lapses = lapsed.includes(member);
     const months = lapses ? chance.pick([6, 10, 11]) : chance.pick([3, 4, 5, 6, 6, 12, 12, 12]);
     const method = chance.pick(['transfer', 'transfer', 'transfer', 'card', 'wallet', 'cash']);
-    for (let day = member.joined; day >= 1; day -= Math.floor(months * DAYS_IN_MONTH) - 4) {
-      daysAgo(day, () => cashier(member).pay(months, method));
+    const onDay = stage.oneOfCrowd();
+    for (let day = member.joined - 1; day >= 1; day -= Math.floor(months * DAYS_IN_MONTH) - 4) {
+      onDay(day, () => cashier(member).pay(months, method));
       if (lapses) break;
     }
   }
+
+  daysAgo(teilor.withoutAccount.joined, () => cashier(teilor.withoutAccount).pay(12, 'cash'));
 
   // The first of these transfers never arrives, and so times out. The others are still pending.
   [26, 6, 3, 2, 1].forEach((day, index) =>
