@@ -10,9 +10,9 @@ export function createActor({ signIn, clock }, profile) {
   let lastSeen = 0;
 
   const calling = (method) => async (path, body) => {
-    if (clock.now() - lastSeen > SESSION_MS) session = await signIn(profile);
+    if (clock.now() - lastSeen > SESSION_MS) session = signIn(profile);
     lastSeen = clock.now();
-    return bodyOf(session.send(method, path, body));
+    return bodyOf((await session).send(method, path, body));
   };
 
   return {
