@@ -38,7 +38,7 @@ export async function placeOrder(tx, stores, order) {
 
   const { amountRon, units } = quote;
   const payments = await insertPayments(tx, associationId, [
-    { id, membershipId, months, method, amountRon, unitCount: units?.length },
+    { id, membershipId, months, method, received, amountRon, unitCount: units?.length },
   ]);
   if (units) await insertPaymentUnits(tx, associationId, id, units);
   announcePayments(tx, payments);
