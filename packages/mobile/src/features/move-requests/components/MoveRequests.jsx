@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Screen } from '../../../components/ui';
+import { useMembership } from '../../../contexts/Membership';
+import { useMoveRequests } from '../api';
+import { AllRequests } from './AllRequests';
+import { AskToMove } from './AskToMove';
+import { CarsToMove } from './CarsToMove';
+import { OwnRequests } from './OwnRequests';
+
+export function MoveRequests() {
+  const { t } = useTranslation('move-requests');
+  const { association, isAdmin, view, switchTo } = useMembership();
+  const showsAll = view === 'admin';
+  const query = useMoveRequests(showsAll ? 'all' : 'own');
+  const List = showsAll ? AllRequests : OwnRequests;
+
+  return (
+    <Screen back wide={showsAll} scroll={false} label={association.name} title={t('title')}>
+      <List query={query}>
+        <View className="max-w-page gap-3">
+          <CarsToMove requests={query.data?.items ?? []} />
+          <AskToMove />
+          {isAdmin && !showsAll && (
+            <Button
+              variant="plain"
+              label={t('seeAll')}
+              onPress={() => switchTo(association.id, 'admin')}
+            />
+          )}
+        </View>
+      </List>
+    </Screen>
+  );
+}
