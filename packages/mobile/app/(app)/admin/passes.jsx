@@ -1,0 +1,1 @@
+export { AllPasses as default } from '../../../src/features/passes/components/AllPasses';

@@ -1,0 +1,30 @@
+import Ban from 'lucide-react-native/icons/ban';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Ticket from 'lucide-react-native/icons/ticket';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StatusPill } from '../../../components/ui';
+import { GateLabel } from '../../gate/components/GateLabel';
+
+// Green is kept for the gate's own word that it will open.
+const LOOKS = {
+  active: { tone: 'accent', icon: Ticket },
+  scheduled: { tone: 'neutral', icon: CalendarClock },
+  expired: { tone: 'neutral', icon: Hourglass },
+  cancelled: { tone: 'neutral', icon: X },
+  revoked: { tone: 'problem', icon: Ban },
+};
+
+/** A pass's status and, while it is due at the gate, the gate's label. */
+export function PassStatus({ pass }) {
+  const { t } = useTranslation('passes');
+  const status = pass.revokedBy === 'issuer' ? 'cancelled' : pass.status;
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      <StatusPill {...LOOKS[status]} label={t(`statuses.${status}`)} />
+      {pass.gateState && <GateLabel state={pass.gateState} />}
+    </View>
+  );
+}

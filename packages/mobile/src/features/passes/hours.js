@@ -1,0 +1,47 @@
+import { ROMANIAN_TIME } from '@ograda/shared/associations';
+import { addHours } from 'date-fns/addHours';
+import { isSameDay } from 'date-fns/isSameDay';
+import { startOfMinute } from 'date-fns/startOfMinute';
+import { capitalise, formatMoment, formatTime } from '../../lib/format';
+import { i18n } from '../../lib/i18n';
+
+const SOONEST_REFETCH_MS = 5000;
+const LATEST_REFETCH_MS = 60 * 60 * 1000;
+
+export const isOpenPass = ({ status }) => status === 'active' || status === 'scheduled';
+
+/** How long until the clock changes the status of one of these passes, or false if it never will. */
+export function untilNextStatus(passes) {
+  const waits = passes
+    .filter(isOpenPass)
+    .map((pass) => new Date(pass.status === 'active' ? pass.endsAt : pass.startsAt) - Date.now());
+  return waits.length > 0 && Math.max(SOONEST_REFETCH_MS, Math.min(LATEST_REFETCH_MS, ...waits));
+}
+
+/** The pass that a draft means at this moment. With no start it is now; with no end, `hours` on. */
+export function fromDraft({ startsAt, endsAt, hours, ...guest }) {
+  const start = startsAt ?? startOfMinute(Date.now()).toISOString();
+  return { ...guest, startsAt: start, endsAt: endsAt ?? addHours(start, hours).toISOString() };
+}
+
+/** "Today, 19:30 – 21:30", by the phone's clock. */
+export function formatHours({ startsAt, endsAt }) {
+  const end = isSameDay(startsAt, endsAt) ? formatTime(endsAt) : formatMoment(endsAt);
+  return `${capitalise(formatMoment(startsAt))} – ${end}`;
+}
+
+// date-fns reaches other zones through a part of Intl that Hermes lacks.
+const writeIn = (timeZone, when) =>
+  new Date(when).toLocaleString(i18n.language === 'en' ? 'en-GB' : i18n.language, {
+    timeZone,
+    day: 'numeric',
+    month: 'long',
+    hour: '2-digit',
+    minute: '2-digit',
+  });
+
+/** "8 January at 19:30", by the clock at the gate. */
+export const formatRomanianMoment = (when) => writeIn(ROMANIAN_TIME, when);
+
+/** Whether the phone's clock shows that moment as the one at the gate does. */
+export const keepsRomanianTime = (when) => writeIn(undefined, when) === formatRomanianMoment(when);
