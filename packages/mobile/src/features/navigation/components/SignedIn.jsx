@@ -9,6 +9,7 @@ import { useIsWide } from '../../../theme';
 import { PurchaseDelivery } from '../../billing/components/PurchaseDelivery';
 import { PushDelivery } from '../../notifications/components/PushDelivery';
 import { useLocaleOnAccount } from '../../settings/api';
+import { DraftSender } from '../../tickets/components/DraftSender';
 import { Sidebar } from './Sidebar';
 
 /** All that lasts as long as a session: its cache, live updates, memberships and the sidebar. */
@@ -26,6 +27,7 @@ export function SignedIn({ session: { token, user }, children }) {
           {isWide && <Sidebar />}
           <View className="flex-1">{children}</View>
         </View>
+        <DraftSender userId={user.id} />
         <PushDelivery />
         <PurchaseDelivery />
       </MembershipProvider>

@@ -3,7 +3,9 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { askToConfirm, Row } from '../../../components/ui';
+import { useUser } from '../../../lib/session';
 import { signOutHere } from '../../auth/api';
+import { eraseDraftsOf, useDrafts } from '../../tickets/drafts/queue';
 import { useLeaveAssociation } from '../api';
 
 export function LeaveRow({ membership: { id, association } }) {
@@ -32,14 +34,16 @@ export function LeaveRow({ membership: { id, association } }) {
 
 export function SignOutRow() {
   const { t } = useTranslation('settings');
+  const user = useUser();
+  const unsent = useDrafts().length;
 
   async function askToSignOut() {
     const confirmed = await askToConfirm({
       title: t('signOut.question'),
-      text: t('signOut.text'),
+      text: unsent > 0 ? t('tickets:drafts.signOut', { count: unsent }) : t('signOut.text'),
       action: t('signOut.action'),
     });
-    if (confirmed) await signOutHere();
+    if (confirmed) await eraseDraftsOf(user.id).finally(signOutHere);
   }
 
   return <Row icon={LogOut} title={t('signOut.action')} onPress={askToSignOut} />;

@@ -1,0 +1,1 @@
+export { OwnTickets as default } from '../../../src/features/tickets/components/OwnTickets';

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar, Button, CallButton, Card, Row, RowGroup, Text } from '../../../components/ui';
+import { useMembership } from '../../../contexts/Membership';
+import { Attachments } from './Attachments';
+import { DeadlinePill, PillLine, TicketStatusPill } from './Pills';
+import { TicketStatusSheet } from './TicketStatusSheet';
+
+function Author({ ticket: { author, associationId, membershipId } }) {
+  const { association } = useMembership();
+  return (
+    <RowGroup>
+      <Row
+        leading={<Avatar name={author.name} />}
+        title={author.name}
+        detail={author.unitLabel}
+        href={associationId === association.id ? `/admin/members/${membershipId}` : undefined}
+        trailing={author.phone && <CallButton phone={author.phone} name={author.name} />}
+      />
+    </RowGroup>
+  );
+}
+
+/** What was reported, at the head of its thread. */
+export function TicketSummary({ ticket, reader }) {
+  const { t } = useTranslation('tickets');
+  const [changingStatus, setChangingStatus] = useState(false);
+  const photos = ticket.photoPaths.map((path, index) => ({
+    path,
+    thumbnailPath: ticket.thumbnailPaths[index],
+  }));
+
+  return (
+    <>
+      {reader.isAdmin && reader.userId !== ticket.authorId && <Author ticket={ticket} />}
+      <Card className="gap-3">
+        <PillLine>
+          <TicketStatusPill ticket={ticket} />
+          {reader.isAdmin && <DeadlinePill ticket={ticket} />}
+        </PillLine>
+        <Text selectable>{ticket.description}</Text>
+        <Attachments photos={photos} place={ticket} />
+        {reader.isAdmin && (
+          <Button
+            small
+            variant="soft"
+            label={t('admin.changeStatus')}
+            onPress={() => setChangingStatus(true)}
+          />
+        )}
+      </Card>
+      {changingStatus && (
+        <TicketStatusSheet ticket={ticket} onClose={() => setChangingStatus(false)} />
+      )}
+    </>
+  );
+}
