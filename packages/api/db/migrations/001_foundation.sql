@@ -9,10 +9,10 @@ create function romanian_date(moment timestamptz) returns date
   language sql immutable parallel safe
   return (moment at time zone 'Europe/Bucharest')::date;
 
--- Text without case or accents, for sorting and searching.
+-- Text without case or accents, for sorting and searching, and short enough for an index.
 create function fold(words text) returns text
   language sql immutable parallel safe
-  return lower(regexp_replace(normalize(words, nfkd), '[\u0300-\u036f]', '', 'g'));
+  return left(lower(regexp_replace(normalize(words, nfkd), '[\u0300-\u036f]', '', 'g')), 500);
 
 -- One row for each use of something that is limited per hour or per day.
 create table quota_uses (

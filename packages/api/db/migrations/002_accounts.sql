@@ -36,6 +36,7 @@ create table push_tokens (
   user_id uuid not null references users,
   session_id uuid not null unique references sessions on delete cascade
 );
+create index on push_tokens (user_id);
 
 create table apple_revocations (
   refresh_token text primary key,

@@ -30,3 +30,4 @@ create table history (
 );
 create index on history (association_id, seq);
 create index on history (membership_id, seq);
+create index on history (actor_id);

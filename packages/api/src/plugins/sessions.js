@@ -31,7 +31,7 @@ export const sessionsPlugin = fp(async (app, { db, clock }) => {
     const token = /^Bearer (\S+)$/i.exec(this.headers.authorization)?.[1];
     if (!token) return;
 
-    const subjectId = id && idField.safeParse(id).data;
+    const subjectId = id ? idField.safeParse(id).data : null;
     const found = await loaderFor(table).load({ tokenHash: digestOf(token), subjectId });
     this.caller = found?.caller ?? null;
     this.subject = found?.subject ?? null;
