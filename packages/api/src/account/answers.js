@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { visibleAssociationAnswer, waitingAnswer } from '../associations/answers.js';
+import { userAnswer } from '../auth/answers.js';
 import { documentAnswer } from '../documents/answers.js';
 import { membershipAnswer } from '../members/answers.js';
 import { homeTicketsAnswer } from '../tickets/answers.js';
+import { EXPORT_SECTIONS } from './export.js';
 
 const recent = (fields) =>
   z.strictObject({ id: z.guid(), ...fields, createdAt: z.iso.datetime() }).nullable();
@@ -20,4 +22,9 @@ export const ownMembershipAnswer = membershipAnswer.extend({
     moveRequest: recent({ plate: z.string() }).describe('One that the member has not answered'),
     waiting: waitingAnswer.nullable().describe('For admins'),
   }),
+});
+
+export const ownDataAnswer = z.strictObject({
+  user: userAnswer,
+  ...Object.fromEntries(EXPORT_SECTIONS.map((section) => [section, z.array(z.looseObject({}))])),
 });

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { insertUserWithoutAccount, lockAccount } from '../auth/users.js';
 import { recordHistory } from '../history/queries.js';
+import { findActiveCode } from '../invites/queries.js';
+import { lockAssociation } from '../lib/locks.js';
 import { Refusal } from '../lib/refusal.js';
 import { approveMember, lockMember } from './changes.js';
 import { insertMembership, listLiveMemberships } from './queries.js';
@@ -19,6 +21,10 @@ async function lockActor(tx) {
 /** Makes the actor a pending member, unless they are a member already. */
 export async function joinAssociation(tx, associationId, unitLabel) {
   await lockActor(tx);
+  await lockAssociation(tx, associationId);
+  // Its last member may have deleted their account since the code was checked.
+  if (!(await findActiveCode(tx, associationId))) throw new Refusal('code_not_valid');
+
   const memberships = await listLiveMemberships(tx, tx.actorId);
   const existing = memberships.find((membership) => membership.associationId === associationId);
   if (existing) return { id: existing.id, isNew: false };
