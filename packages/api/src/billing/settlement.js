@@ -8,23 +8,24 @@ import {
 } from './ledger.js';
 import { findPayment } from './queries.js';
 import { logPayments, reportFailures, tellCoveredMembers, tellPayers } from './reports.js';
-import { listCoveredMembers, replaySubscriptions } from './subscriptions.js';
+import { listCoveredMembers, listPayerMemberships, replaySubscriptions } from './subscriptions.js';
 
 // Whoever calls a function here holds `lockAssociation`.
 
 /** Brings paid time in line with payments that were just settled or reversed, and says so. */
 async function takeEffect(tx, associationId, payments, params) {
-  const own = payments.filter((payment) => payment.membershipId);
-  const collective = payments.filter((payment) => !payment.membershipId);
-  const replay = async (some) => {
-    const ids = some.map(({ id }) => id);
-    return replaySubscriptions(tx, associationId, await listCoveredMembers(tx, associationId, ids));
-  };
+  const payerIds = payments.map(({ membershipId }) => membershipId).filter(Boolean);
+  const collectiveIds = payments.filter(({ membershipId }) => !membershipId).map(({ id }) => id);
 
   await tellPayers(tx, payments, params);
-  if (own.length > 0) await replay(own);
-  if (collective.length > 0) {
-    await tellCoveredMembers(tx, associationId, await replay(collective), params);
+  if (payerIds.length > 0) {
+    const members = await listPayerMemberships(tx, associationId, payerIds);
+    await replaySubscriptions(tx, associationId, members);
+  }
+  if (collectiveIds.length > 0) {
+    const members = await listCoveredMembers(tx, associationId, collectiveIds);
+    const groups = await replaySubscriptions(tx, associationId, members);
+    await tellCoveredMembers(tx, associationId, groups, params);
   }
 }
 

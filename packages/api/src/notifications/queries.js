@@ -11,7 +11,7 @@ export function insertNotifications(tx, notices) {
   });
   return tx.rows(
     `with reached as (
-       select notice.*, member.*,
+       select notice.association, notice.kind, notice.ref, notice.params, member.*,
          u.email is not null and (notice.alarm or (notice.mail and u.email_notices)) as is_mailed
        from jsonb_to_recordset($3) as notice (association uuid, groups text[], ids uuid[],
          ended boolean, kind text, ref uuid, params jsonb, mail boolean, alarm boolean)
