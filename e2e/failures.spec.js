@@ -57,6 +57,26 @@ test('a sheet asks before it drops what was typed', async ({ api, open }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
+test("a form asks before the browser's Back or a link drops what was typed", async ({
+  api,
+  open,
+}) => {
+  const page = await open(await api.signIn(), '/', { viewport: { width: 1280, height: 800 } });
+  await page.getByRole('link', { name: 'Register association' }).click();
+  await page.getByLabel('Association name').pressSequentially('Copou Park');
+
+  await page.getByRole('link', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await page.goBack();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await expect(page).toHaveURL('/register');
+  await expect(page.getByLabel('Association name')).toHaveValue('Copou Park');
+
+  await page.goBack();
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(page.getByRole('link', { name: 'Register association' })).toBeVisible();
+});
+
 test('a 403 shows "Not allowed" in place of what was cached', async ({ api, open }) => {
   const page = await usedDevice(api, open);
   await page.route('**/api/notifications*', refuse(403, 'not_allowed'));

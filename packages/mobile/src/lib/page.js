@@ -1,3 +1,4 @@
-// Only a browser has a page with a title and a language.
+// Only a browser has a page with a title, a language and a history.
 export function setPageTitle() {}
 export function setPageLanguage() {}
+export function guardPage() {}

@@ -7,6 +7,11 @@ import { newId } from './ids';
 import { refreshEntities } from './query-client';
 import { toastError } from './toast';
 
+let savedAt = -Infinity;
+
+/** A form that moves on after its save still differs from its defaults, but has nothing to lose. */
+export const hasJustSaved = () => performance.now() - savedAt < 1000;
+
 /** A form checked by the schema that also checks its route. */
 export const useSchemaForm = (schema, defaultValues, options) =>
   useForm({ resolver: zodResolver(schema), defaultValues, ...options });
@@ -63,6 +68,7 @@ export function useWrite({ send, entities = [], form, fieldFor, onSuccess, onErr
     try {
       const answer = await mutateAsync(input);
       attempt.fingerprint = null;
+      savedAt = performance.now();
       await onSuccess?.(answer, input);
       return answer;
     } catch (failure) {

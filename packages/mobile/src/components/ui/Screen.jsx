@@ -10,6 +10,7 @@ import { useIsWide } from '../../theme';
 import { Icon } from './Icon';
 import { ScreenHeader } from './ScreenHeader';
 import { Text } from './Text';
+import { UnsavedGuard } from './UnsavedGuard';
 import { useKeyboardOpen } from './use-keyboard';
 import { useRefreshControl } from './use-refresh';
 
@@ -43,7 +44,7 @@ function OfflineBar() {
  * @param {object} props
  * @param {string} props.title With `label` over it and `actions` beside it, unless `header` is given.
  * @param {true | string | Function} [props.back] A string is where to go with nothing behind.
- * @param {boolean} [props.dirty] Asks before going back.
+ * @param {boolean} [props.dirty] Asks before the screen is left.
  * @param {React.ReactNode} [props.footer] Stays in view, above the keyboard and the tab bar.
  * @param {boolean} [props.scroll] False when the child is a list that scrolls by itself.
  * @param {boolean} [props.refresh] False for a form, which has nothing to pull for.
@@ -55,6 +56,7 @@ export function Screen({
   scroll = true,
   refresh = true,
   wide,
+  dirty,
   children,
   ...heading
 }) {
@@ -108,6 +110,7 @@ export function Screen({
           </View>
         )}
       </KeyboardAvoidingView>
+      {dirty ? <UnsavedGuard /> : null}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { askToDiscard, ConfirmationHost } from './Confirmation';
 import { SheetFrame } from './SheetFrame';
 import { Toasts } from './Toasts';
+import { UnsavedGuard } from './UnsavedGuard';
 
 /** Toasts and confirmations. A Modal covers those of the screen, so each sheet has its own. */
 export function Overlays() {
@@ -20,5 +21,10 @@ export function Sheet({ dirty, onClose, ...props }) {
   async function close() {
     if (!dirty || (await askToDiscard())) onClose();
   }
-  return <SheetFrame onClose={close} overlays={<Overlays />} {...props} />;
+  return (
+    <>
+      <SheetFrame onClose={close} overlays={<Overlays />} {...props} />
+      {dirty ? <UnsavedGuard /> : null}
+    </>
+  );
 }

@@ -33,7 +33,7 @@ export function mostUrgent(t, { status, subscription, home }, view) {
 
   const due = paymentDue(t, subscription);
   if (due) return home.transferPending ? t('fact.transferPending') : due;
-  if (home.tickets?.unreadReplies > 0) return t('fact.reply');
+  if (home.tickets.unreadReplies > 0) return t('fact.reply');
   if (view === 'admin') return t(waitingWork(home).length > 0 ? 'fact.adminWork' : 'fact.allWell');
   return t(total === 0 ? 'fact.noCar' : 'fact.allWell');
 }
@@ -46,12 +46,12 @@ function parkingLine(t, { subscription, home }) {
   return home.plates.total > 0 ? t('card.cars', { count: home.plates.total }) : t('card.addCar');
 }
 
-function guestsLine(t, { active, scheduled } = {}) {
+function guestsLine(t, { active, scheduled }) {
   if (active > 0) return t('card.guestsNow', { count: active });
   return scheduled > 0 ? t('card.guestsExpected', { count: scheduled }) : t('card.invite');
 }
 
-function ticketsLine(t, { open, unreadReplies } = {}) {
+function ticketsLine(t, { open, unreadReplies }) {
   if (unreadReplies > 0) return t('card.replies', { count: unreadReplies });
   return open > 0 ? t('card.openTickets', { count: open }) : t('card.report');
 }

@@ -31,7 +31,7 @@ function TabBar({ bottom }) {
               via={via}
               aria-current={isCurrent ? 'page' : undefined}
               accessibilityState={{ selected: isCurrent }}
-              className={`min-w-11 flex-auto items-center justify-center gap-0.5 rounded-full ${isCurrent ? 'bg-accent px-1.5 phone:px-0' : 'bg-card'}`}
+              className={`min-w-11 shrink grow items-center justify-center gap-0.5 rounded-full ${isCurrent ? 'bg-accent px-1.5 phone:px-0' : 'bg-card'}`}
             >
               <Icon icon={place.icon} tone={tone} size={21} />
               <Text variant="tab" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
