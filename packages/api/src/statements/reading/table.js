@@ -1,0 +1,133 @@
+import { amountReader, currencyIn } from './amounts.js';
+import { columnsNamedBy, findHeader, missingColumn } from './columns.js';
+import { isDate, readDates } from './dates.js';
+import { unreadable } from './problems.js';
+import { plainWords, possibleReferences } from './words.js';
+
+const SUM_LABEL = /^((sub)?total\w*|sold\w*|rulaj\w*|sum[ae]?|summe|(\w+ )?balance)\b/;
+// On a row with a date, only these whole labels: a payer may write "sold restant" too.
+const BALANCE_LABEL =
+  /^(sold (initial|final|anterior|precedent|(de )?(deschidere|inchidere))|rulaj( total)?|total rulaje?|(opening|closing) balance)( zi| cont)?[\d ]*$/;
+const NOT_BOOKED =
+  /^(pending|declined|failed|reverted|rejected|cancel|in (asteptare|curs|procesare)|respins|refuzat|anulat|esuat|blocat|ne(procesat|decontat))/;
+const DEBIT_MARK = /^(d|db|dr|dbit|debit|debitare|out|outgoing|iesire)$/;
+const SPENDING = /^(plat[ai]|comision|taxa|retragere|cumparare|payment|fee|withdrawal)\b/;
+const RECEIPT = /incas|primit|intrare|received|incoming/;
+const ACCOUNT_CURRENCY =
+  /\b(?:(?:valuta|moneda|currency)(?: cont\w*)?|ro\d\d[a-z]{4}\w{16}) (ron|lei|euro?|usd|gbp|chf|huf|mdl)\b/;
+
+const cellAt = (row, index) => row[index] ?? '';
+const textAt = (row, indexes) => indexes.map((index) => cellAt(row, index)).join(' ');
+const hasCell = (row, label) => row.some((cell) => cell !== '' && label.test(plainWords(cell)));
+const hasReference = (row) => possibleReferences(row.join(' ')).length > 0;
+
+function currencyOfAccount(row) {
+  const [, name = ''] = ACCOUNT_CURRENCY.exec(plainWords(row.join(' '))) ?? [];
+  return currencyIn(name);
+}
+
+/** What a row under the header is: a `transaction`, `more` of the one above, or `other`. */
+function roleOf(row, columns, line) {
+  const date = cellAt(row, columns.date);
+  const amounts = textAt(row, [columns.amount, columns.debit]).trim();
+  if (NOT_BOOKED.test(plainWords(cellAt(row, columns.state)))) return 'other';
+
+  if (!isDate(date)) {
+    if (/\d/.test(amounts)) {
+      const isSum = hasCell(row, SUM_LABEL) || (date === '' && !/\p{L}/u.test(row.join('')));
+      return isSum && !hasReference(row) ? 'other' : 'transaction';
+    }
+    return date === '' ? 'more' : 'other';
+  }
+  if (hasCell(row, BALANCE_LABEL)) return 'other';
+  if (row.slice(columns.titles.length).some(Boolean)) throw unreadable('row_uneven', { line });
+  if (amounts) return 'transaction';
+
+  const showsDebits = !columns.isCreditOnly || columns.debit !== undefined;
+  if (showsDebits && hasReference(row)) throw unreadable('amount_missing', { line });
+  return 'other';
+}
+
+/** Each transaction's first row, with the rows that go on with its text. */
+function groupRows(rows, header) {
+  const transactions = [];
+  let columns, current, currency, namedCurrency;
+
+  for (const [index, row] of rows.entries()) {
+    if (row.every((cell) => cell === '')) continue;
+    const role = columns ? roleOf(row, columns, index + 1) : 'other';
+    if (role === 'transaction') {
+      current = { line: index + 1, row, rows: [row], columns, currency };
+      transactions.push(current);
+      namedCurrency = undefined;
+      continue;
+    }
+
+    const named = index === header.index ? header.columns : columns && columnsNamedBy(row);
+    if (named) {
+      columns = named;
+      currency = namedCurrency ?? currency;
+    } else namedCurrency = currencyOfAccount(row) ?? namedCurrency;
+
+    if (role === 'more') current?.rows.push(row);
+    else current = undefined;
+  }
+  return transactions;
+}
+
+function currencyOf({ row, columns, currency }) {
+  const { amount, titles } = columns;
+  const places = [cellAt(row, amount), titles[amount], cellAt(row, columns.currency)];
+  return places.map(currencyIn).find(Boolean) ?? currency;
+}
+
+/** Signed bani. Where one column holds all amounts with no sign, another says which went out. */
+function readAmounts(transactions) {
+  const readAmount = amountReader(
+    transactions.flatMap(({ row, columns: { amount, debit, balances } }) =>
+      [amount, debit, ...balances].map((index) => row[index]),
+    ),
+  );
+  const amounts = transactions.map(({ row, columns, line }) =>
+    readAmount(cellAt(row, columns.amount), line),
+  );
+  const kinds = transactions.map(({ row, columns }) =>
+    columns.isCreditOnly ? [] : columns.kinds.map((index) => cellAt(row, index)),
+  );
+
+  const goesByWords =
+    amounts.every((bani) => bani >= 0) && kinds.some((cells) => hasCell(cells, RECEIPT));
+  const wentOut = (cells) =>
+    hasCell(cells, DEBIT_MARK) ||
+    (goesByWords && hasCell(cells, SPENDING) && !hasCell(cells, RECEIPT));
+  return amounts.map((bani, index) => (wentOut(kinds[index]) ? -Math.abs(bani) : bani));
+}
+
+/** The transactions in rows of cells, which are text or numbers. */
+export function readTable(rows, today) {
+  const header = findHeader(rows);
+  if (!header.isComplete) throw missingColumn(header);
+  if (header.columns.details.length === 0 && !rows.some(hasReference)) {
+    throw unreadable('no_details_column');
+  }
+
+  const transactions = groupRows(rows, header);
+  const dates = readDates(
+    transactions.map(({ row, columns, line }) => ({ line, value: cellAt(row, columns.date) })),
+    today,
+  );
+  const amounts = readAmounts(transactions);
+
+  return transactions.map((transaction, index) => {
+    const { payer, details, unknown } = transaction.columns;
+    const described = details.length > 0 ? details : unknown;
+    return {
+      date: dates[index],
+      bani: amounts[index],
+      currency: currencyOf(transaction),
+      payer: textAt(transaction.row, [payer]),
+      text: transaction.rows.map((row) => textAt(row, described)).join(' '),
+      otherText: transaction.rows.flat().join(' '),
+    };
+  });
+}
