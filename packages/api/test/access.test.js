@@ -20,6 +20,8 @@ const ROUTES = {
     GET POST /associations/{id}/invite-code, GET POST /associations/{id}/memberships,
     GET /associations/{id}/memberships.csv, GET /associations/{id}/payments,
     GET /associations/{id}/payments.csv, GET /associations/{id}/payment-totals,
+    POST /associations/{id}/statements, POST /associations/{id}/statements/settle,
+    POST /associations/{id}/statements/record,
     GET /associations/{id}/gate, GET /associations/{id}/gate/plates,
     PUT DELETE /associations/{id}/gate/plates/{number}, GET /associations/{id}/plate-lookup,
     GET /associations/{id}/ticket-counts, POST /associations/{id}/announcements`,

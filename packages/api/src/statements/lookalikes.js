@@ -1,0 +1,59 @@
+import { daysBetween } from './reading/dates.js';
+import { plainWords } from './reading/words.js';
+
+/** How long after an admin's confirmation a bank may still book the money. */
+export const DAYS_TO_BOOK = 7;
+/** How long after the money came an admin may get round to settling it. */
+export const DAYS_TO_NOTICE = 45;
+// One format dates a line by its booking and another by its value, a weekend apart.
+const DAYS_BETWEEN_FORMATS = 4;
+
+/** Whether a payment that holds no line was settled around the time of this one. */
+export function wasSettledAround(payment, { date }) {
+  if (payment.line || !payment.settledOn) return false;
+  if (payment.reversedOn && payment.reversedOn < date) return false;
+  const delay = daysBetween(date, payment.settledOn);
+  return delay >= -DAYS_TO_BOOK && delay <= DAYS_TO_NOTICE;
+}
+
+/** Whether the line that a payment holds may be this one, worded by another kind of file. */
+export const holdsTwinOf = ({ line: held }, { date, named }, period) =>
+  Boolean(held) &&
+  held.reference === (named?.reference ?? null) &&
+  held.date >= period.from &&
+  held.date <= period.to &&
+  Math.abs(daysBetween(held.date, date)) <= DAYS_BETWEEN_FORMATS;
+
+function indexBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(item);
+  }
+  return (key) => groups.get(key) ?? [];
+}
+
+/** Ways to find a line's candidates among `payments` without going through them all. */
+export function indexPayments(payments) {
+  const names = payments
+    .filter(({ payer, settledOn }) => payer?.name && settledOn)
+    .map((payment) => ({ payment, words: plainWords(payment.payer.name).split(' ') }))
+    .filter(({ words }) => words.length > 1);
+  const withLastName = indexBy(names, ({ words }) => words.at(-1));
+
+  return {
+    withReference: indexBy(payments, (payment) => payment.reference),
+    holdingReference: indexBy(payments, (payment) => payment.line?.reference),
+    /** With no id, the association's own. */
+    ofPayer: indexBy(payments, (payment) => payment.payer?.id),
+    /** The settled ones whose payer's whole name is in the line, in any order. */
+    namedIn({ payer, text }) {
+      const written = new Set(plainWords(`${payer ?? ''} ${text}`).split(' '));
+      return [...written]
+        .flatMap(withLastName)
+        .filter(({ words }) => words.every((word) => written.has(word)))
+        .map(({ payment }) => payment);
+    },
+  };
+}
