@@ -44,12 +44,12 @@ async function openFilledForm(create) {
 async function pickStartOnIos(moment) {
   press(/^Start/);
   const [wheels] = screen.getAllByLabelText('Start').filter(({ props }) => props.mode);
-  fireEvent(wheels, 'change', { nativeEvent: { timestamp: moment.getTime() } });
+  fireEvent(wheels, 'valueChange', {}, moment);
   press('Done');
 }
 
 async function pickStartOnAndroid(moment) {
-  const dialogs = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation().mock.calls;
+  const dialogs = DateTimePickerAndroid.open.mock.calls;
   const day = new Date('2090-06-10T12:34:00Z');
   press(/^Start/);
   // The form redraws as time passes, which must not open the dialog anew.
