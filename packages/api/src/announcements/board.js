@@ -1,5 +1,5 @@
 import { recordHistory } from '../history/queries.js';
-import { notifyMembers } from '../notifications/notify.js';
+import { notifyMembers, withdrawNotices } from '../notifications/notify.js';
 import { deleteAnnouncementRow, insertAnnouncement } from './queries.js';
 
 const readersOf = ({ associationId }) => ({ associationId, to: ['approved'] });
@@ -25,5 +25,6 @@ export async function takeAnnouncementDown(tx, id) {
   const announcement = await deleteAnnouncementRow(tx, id);
   if (!announcement) return;
 
+  await withdrawNotices(tx, { ...readersOf(announcement), refId: id });
   await report(tx, announcement, 'announcement_taken_down');
 }
