@@ -50,7 +50,7 @@ test('the owner is asked and answers, and neither learns anything of the other',
     [owner, asker, [answered, owners.heard]],
   ]) {
     const read = await Promise.all(
-      [pathOf(person), '/notifications', '/me/memberships'].map(person.read),
+      [pathOf(person), '/notifications', '/me/memberships', '/me/export'].map(person.read),
     );
     const seen = JSON.stringify([got, read, mailer.messagesTo(person.email)]);
     const { unitLabel } = await other.read(`/memberships/${other.membershipId}`);
@@ -125,6 +125,14 @@ test("one's own car or guest is pointed out, and uses up no request", async () =
     assert.deepEqual((await ask(owner, 'IS44DAN')).body.error.fields, { plate: 'own_guest' });
   }
   assert.deepEqual(await requestsOf(owner), []);
+});
+
+test("a pass is no way to learn for free whether a plate is a neighbour's", async () => {
+  const { asker } = await newYard();
+  for (const plate of [CAR, 'CJ99XYZ']) {
+    await bodyOf(requestPass(asker, clock.now(), { plate }));
+    assert.deepEqual((await ask(asker, plate)).body.error?.fields, { plate: 'own_guest' });
+  }
 });
 
 test('for an owner with no account, the admins are asked to call and can answer', async () => {

@@ -34,7 +34,7 @@ export async function askToMove(tx, askerId, { id, plate }) {
   // Unknown cars count too, or trying plates would be a way to list the neighbours' cars.
   await spendQuotas(tx, [dailyQuota(askerId)]);
 
-  const keeper = await findKeeper(tx, associationId, plate);
+  const keeper = await findKeeper(tx, { associationId, askerId, plate });
   if (keeper?.id === askerId) {
     throw new Refusal('invalid', { fields: { plate: keeper.isGuest ? 'own_guest' : 'own_car' } });
   }

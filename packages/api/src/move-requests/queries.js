@@ -61,8 +61,9 @@ export async function listAllMoveRequests(db, now, readerId, associationId, { cu
 /**
  * The member who answers for a car: its owner, or else the host of its latest pass. A guest may
  * come a little early, and the one who has overstayed is the likeliest to be in the way.
+ * The asker comes before anyone: being told so costs no request, so it must say nothing of others.
  */
-export const findKeeper = (tx, associationId, plate) =>
+export const findKeeper = (tx, { associationId, askerId, plate }) =>
   tx.row(
     `select m.id, car.is_guest, u.has_account
      from (
@@ -76,8 +77,8 @@ export const findKeeper = (tx, associationId, plate) =>
      ) car
      join memberships m on m.id = car.membership_id and m.live
      join users u on u.id = m.user_id
-     order by car.until desc limit 1`,
-    [tx.now, associationId, plate],
+     order by m.id = $4 desc, car.until desc limit 1`,
+    [tx.now, associationId, plate, askerId],
   );
 
 export const insertMoveRequest = (tx, { id, associationId, askerId, plate }, keeper) =>
