@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Notice, QueryView, Screen } from '../../../../src/components/ui';
+import { MemberBilling } from '../../../../src/features/billing/components/MemberBilling';
 import { ProofReview } from '../../../../src/features/documents/components/ProofReview';
 import { MemberHistory } from '../../../../src/features/history/components/HistoryEntries';
 import { useMemberRecord } from '../../../../src/features/members/api';
@@ -26,6 +27,7 @@ export default function MemberRecord() {
             <MemberFacts member={member} />
             <ProofReview membershipId={member.id} />
             {member.status === 'approved' && <PlatesSection membershipId={member.id} />}
+            <MemberBilling member={member} />
             {isLiveMember(member) && <MembershipActions member={member} />}
             <MemberHistory member={member} />
           </>

@@ -10,7 +10,7 @@ import { useIsCramped } from '../use-cramped';
 const QUEUES = [
   { name: 'documents', icon: FileCheck, href: '/admin/members?filter=pending' },
   { name: 'transfers', icon: Landmark, href: '/admin/billing' },
-  { name: 'tickets', icon: MessageCircle, href: '/admin/tickets' },
+  { name: 'tickets', icon: MessageCircle, href: '/admin/tickets?status=unanswered' },
   { name: 'gate', icon: Fence, href: '/admin/gate' },
 ];
 

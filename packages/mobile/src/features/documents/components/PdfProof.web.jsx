@@ -24,7 +24,13 @@ function PdfFrame({ path, label }) {
 
   return (
     <QueryView query={query} skeleton={<Skeleton rows={1} />}>
-      {() => <iframe ref={show} title={label} className="h-96 w-full rounded-field" />}
+      {() => (
+        <iframe
+          ref={show}
+          title={label}
+          className="aspect-[8/7] max-h-[60vh] w-full rounded-field"
+        />
+      )}
     </QueryView>
   );
 }
