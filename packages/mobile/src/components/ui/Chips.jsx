@@ -35,7 +35,7 @@ export function Chips({ label, options, value, onChange, scroll }) {
             aria-checked={chosen}
             onLayout={(event) => chosen && reveal(event)}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 min-w-11 items-center justify-center rounded-full px-4 ${chosen ? 'bg-ink' : restingFill}`}
+            className={`min-h-11 min-w-11 items-center justify-center rounded-full px-3.5 ${chosen ? 'bg-ink' : restingFill}`}
           >
             <Text variant="strong" tone={chosen ? 'page' : 'ink'}>
               {option.count == null ? option.label : `${option.label} · ${option.count}`}

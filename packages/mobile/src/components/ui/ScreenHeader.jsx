@@ -7,6 +7,9 @@ import { leaveScreen } from '../../lib/navigation';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
+const BUTTON_WIDTH = 56;
+const TITLE_LETTER_WIDTH = 16;
+
 function BackButton({ back }) {
   const { t } = useTranslation();
   const isOwnStep = typeof back === 'function';
@@ -29,7 +32,9 @@ function BackButton({ back }) {
 
 export function ScreenHeader({ label, title, back, actions }) {
   // The header does not scroll, so a long title is set smaller.
-  const isLong = title?.length > useWindowDimensions().width / 18;
+  const room =
+    useWindowDimensions().width - 40 - BUTTON_WIDTH * [back, actions].filter(Boolean).length;
+  const isLong = title?.length * TITLE_LETTER_WIDTH > room;
   return (
     <View className="min-h-13 flex-row items-center gap-3 px-1">
       {back && <BackButton back={back} />}
@@ -44,7 +49,8 @@ export function ScreenHeader({ label, title, back, actions }) {
             variant={isLong ? 'heading' : 'title'}
             role="heading"
             aria-level={1}
-            numberOfLines={3}
+            numberOfLines={Math.min(title.split(/[ -]/).length, 3)}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={1.4}
           >
             {title}

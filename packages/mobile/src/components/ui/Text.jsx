@@ -2,8 +2,9 @@ import { Text as NativeText } from 'react-native';
 import { useTone } from './surface';
 
 const VARIANTS = {
-  headline: 'font-bold text-[32px] leading-[38px] tracking-[-1px]',
-  lead: 'font-light text-[32px] leading-[38px] tracking-[-1px]',
+  headline:
+    'font-bold text-[27px] leading-[33px] tracking-[-1px] phone:text-[32px] phone:leading-[38px]',
+  lead: 'font-light text-[27px] leading-[33px] tracking-[-1px] phone:text-[32px] phone:leading-[38px]',
   title: 'font-bold text-[27px] leading-[33px] tracking-[-0.8px]',
   heading: 'font-bold text-[21px] leading-[27px] tracking-[-0.4px]',
   row: 'font-bold text-[17px] leading-[23px] tracking-[-0.2px]',

@@ -2,7 +2,7 @@ import { SIGN_IN_CODE_LENGTH } from '@ograda/shared/accounts';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, CodeBoxes, FieldFrame } from '../../../components/ui';
+import { Button, CodeBoxes, FieldFrame, Text } from '../../../components/ui';
 import { toastDone } from '../../../lib/toast';
 import { useCodeSignIn, useRequestCode } from '../api';
 import { Step } from './Step';
@@ -25,14 +25,15 @@ function ResendButton({ email, onSent }) {
     return () => clearInterval(timer);
   }, []);
 
+  if (seconds > 0) {
+    return (
+      <Text variant="detail" className="py-3 text-center">
+        {t('code.resendIn', { seconds })}
+      </Text>
+    );
+  }
   return (
-    <Button
-      small
-      variant="quiet"
-      label={seconds > 0 ? t('code.resendIn', { seconds }) : t('code.resend')}
-      disabled={seconds > 0}
-      onPress={() => request.run({ email })}
-    />
+    <Button small variant="quiet" label={t('code.resend')} onPress={() => request.run({ email })} />
   );
 }
 

@@ -22,7 +22,10 @@ import { useMembership } from '../../../contexts/Membership';
 import { joinFacts } from '../../../lib/format';
 
 const standing = (t, { status, unitLabel }, role) =>
-  joinFacts(status === 'pending' ? t('picker.pending') : t(`roles.${role}`), unitLabel);
+  joinFacts(
+    status === 'pending' ? t('picker.pending') : t(`roles.${role}`),
+    unitLabel?.replaceAll('. ', '.\u00a0'),
+  );
 
 function PickerSheet({ onClose }) {
   const { t } = useTranslation('home');

@@ -7,8 +7,10 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { Card, Icon, IconCircle, Row, RowGroup, Text } from '../../../components/ui';
+import { Button, Card, Icon, IconCircle, Plate, Row, RowGroup, Text } from '../../../components/ui';
 import { formatDaysAgo, joinFacts } from '../../../lib/format';
+import { toastDone } from '../../../lib/toast';
+import { usePromiseToMove } from '../../move-requests/api';
 import { adminLine, cardLines } from '../facts';
 
 const ICONS = { parking: CarFront, guests: Users, tickets: MessageCircle, documents: FileCheck };
@@ -64,5 +66,18 @@ export function LatestAnnouncement({ announcement: { title, createdAt } }) {
         title={title}
       />
     </RowGroup>
+  );
+}
+
+export function CarInTheWay({ request: { id, plate } }) {
+  const { t } = useTranslation('move-requests');
+  const promise = usePromiseToMove(id, { onSuccess: () => toastDone(t('neighbourTold')) });
+  return (
+    <Card className="flex-row flex-wrap items-center justify-between gap-3">
+      <View>
+        <Plate number={plate} />
+      </View>
+      <Button small label={t('onMyWay')} onPress={promise.run} />
+    </Card>
   );
 }

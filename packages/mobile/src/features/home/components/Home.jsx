@@ -1,10 +1,9 @@
-import CarFront from 'lucide-react-native/icons/car-front';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import TrafficCone from 'lucide-react-native/icons/traffic-cone';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NoMembership } from '../../../components/MembersOnly';
-import { Brand, Plate, QueryView, Row, RowGroup, Screen, Text } from '../../../components/ui';
+import { Brand, Button, QueryView, Row, RowGroup, Screen, Text } from '../../../components/ui';
 import { useMembership } from '../../../contexts/Membership';
 import { useUser } from '../../../lib/session';
 import { useIsWide } from '../../../theme';
@@ -12,7 +11,7 @@ import { Bell } from '../../notifications/components/Bell';
 import { PermissionOffer } from '../../notifications/components/Permission';
 import { greeting, mostUrgent } from '../facts';
 import { AssociationPicker } from './AssociationPicker';
-import { AdminCard, LatestAnnouncement, ResidentCards } from './Cards';
+import { AdminCard, CarInTheWay, LatestAnnouncement, ResidentCards } from './Cards';
 
 function Headline({ fact }) {
   const { t } = useTranslation('home');
@@ -30,18 +29,15 @@ function Headline({ fact }) {
 function MemberHome() {
   const { t } = useTranslation('home');
   const { membership, isApproved, view } = useMembership();
-  const { moveRequest, announcement } = membership.home;
+  const { moveRequest, announcement, documentStatus } = membership.home;
 
   return (
     <>
       {!useIsWide() && <AssociationPicker />}
       <Headline fact={mostUrgent(t, membership, view)} />
-      {moveRequest && (
-        <RowGroup>
-          <Row href="/move-requests" icon={CarFront} tone="problem" title={t('answerMove')}>
-            <Plate small number={moveRequest.plate} />
-          </Row>
-        </RowGroup>
+      {moveRequest && <CarInTheWay request={moveRequest} />}
+      {!isApproved && documentStatus !== 'pending' && (
+        <Button label={t('access.upload')} href="/documents" />
       )}
       <ResidentCards membership={membership} />
       {view === 'admin' && <AdminCard membership={membership} />}
@@ -54,7 +50,7 @@ function MemberHome() {
           )}
         </RowGroup>
       )}
-      {membership.home.documentStatus === 'pending' && <PermissionOffer />}
+      {documentStatus === 'pending' && <PermissionOffer />}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { usePathname, useSegments } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -44,8 +45,14 @@ export function Sidebar() {
   const { top, left } = useSafeAreaInsets();
   const { membership, view } = useMembership();
   const showsAdmin = view === 'admin';
-  const current = placeAt(usePathname(), [...TAB_PLACES, ...ADMIN_PLACES]);
-  const via = wayToTabs(useSegments());
+  const segments = useSegments();
+  const via = wayToTabs(segments);
+
+  // A ticket or a pass belongs to the list that it was opened from.
+  const here = placeAt(usePathname(), [...TAB_PLACES, ...ADMIN_PLACES]);
+  const [current, setCurrent] = useState(here);
+  const isPlace = segments.includes('(tabs)') || segments.includes('admin');
+  if (isPlace && here !== current) setCurrent(here);
 
   return (
     <Card flush role="navigation" style={{ paddingTop: top, paddingLeft: left, borderRadius: 0 }}>

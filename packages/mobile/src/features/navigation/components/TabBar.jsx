@@ -19,7 +19,7 @@ function TabBar({ bottom }) {
       <View
         role="navigation"
         style={{ height: BAR_HEIGHT, boxShadow: `0 6px 24px ${colors.shadow}` }}
-        className="flex-row rounded-full bg-card p-1.5"
+        className="flex-row rounded-full border border-sunken bg-card p-1 phone:p-1.5"
       >
         {TAB_PLACES.map((place) => {
           const isCurrent = place === current;
