@@ -1,0 +1,83 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { requestCameraPermissionsAsync } from 'expo-image-picker';
+import { printAsync } from 'expo-print';
+import { forgetFile, handOverFile } from '../src/lib/device-files';
+import { aMembership, fireEvent, openApp, pageOf, refusal, screen, settle } from './support/app';
+
+jest.mock('expo-document-picker');
+jest.mock('expo-image-picker');
+jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
+jest.mock('../src/lib/data-url', () => ({ asDataUrl: async (body) => `data:${body}` }));
+jest.mock('../src/lib/device-files', () => ({
+  ...jest.requireActual('../src/lib/device-files'),
+  forgetFile: jest.fn(),
+  handOverFile: jest.fn(),
+}));
+
+const PROOFS = '/memberships/membership-1/documents';
+
+async function press(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await settle();
+}
+
+async function openSentProof(contentType) {
+  const proof = {
+    id: 'document-1',
+    type: 'tenancy',
+    status: 'pending',
+    filePath: '/documents/document-1/file',
+    contentType,
+    createdAt: '2026-01-05T10:00:00.000Z',
+  };
+  await openApp('/documents', {
+    memberships: [aMembership({ status: 'pending', home: { documentStatus: 'pending' } })],
+    answers: { [`GET ${PROOFS}`]: pageOf(proof), [`GET ${proof.filePath}`]: 'the-lease' },
+  });
+  await press(/Proof of tenancy/);
+}
+
+test('with the camera denied a PDF is sent: kept through a failure, then deleted from the phone', async () => {
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+  getDocumentAsync.mockResolvedValue({
+    assets: [{ uri: 'cache/lease.pdf', name: 'lease.pdf', mimeType: 'application/pdf', size: 900 }],
+  });
+  const outcomes = [refusal(503, 'unavailable'), { id: 'document-1' }];
+  const standing = () => ({ documentStatus: outcomes.length > 0 ? null : 'pending' });
+  await openApp('/documents', {
+    answers: {
+      'GET /me/memberships': () => pageOf(aMembership({ status: 'pending', home: standing() })),
+      [`GET ${PROOFS}`]: pageOf(),
+      [`POST ${PROOFS}`]: () => outcomes.shift(),
+    },
+  });
+
+  await press('Take photo');
+  expect(screen.getByText(/Choose a photo from your library instead/)).toBeOnTheScreen();
+  await press('PDF file');
+  await press('Send proof');
+  expect(screen.getByText('lease.pdf')).toBeOnTheScreen();
+  expect(forgetFile).not.toHaveBeenCalled();
+
+  await press('Send proof');
+  expect(screen.getByText('Your proof is with the administrator')).toBeOnTheScreen();
+  expect(forgetFile.mock.calls).toEqual([['cache/lease.pdf']]);
+});
+
+test('a photo is fetched with the session, and never cached', async () => {
+  await openSentProof('image/jpeg');
+  expect(screen.getByLabelText('Proof of tenancy').props).toMatchObject({
+    cachePolicy: 'none',
+    source: { headers: { Authorization: 'Bearer session-token' } },
+  });
+});
+
+test('a PDF is shown from memory, and closing its preview is no failure', async () => {
+  printAsync.mockRejectedValue({ code: 'ERR_PRINT_INCOMPLETE' });
+  await openSentProof('application/pdf');
+  await press('Open the PDF');
+
+  expect(printAsync).toHaveBeenCalledWith({ uri: 'data:the-lease' });
+  expect(handOverFile).not.toHaveBeenCalled();
+  expect(screen.queryByText(/Something went wrong/)).toBeNull();
+});
