@@ -7,7 +7,6 @@ import { View } from 'react-native';
 import { Button, Chips, EmptyState, PagedList, Screen, Text } from '../../../components/ui';
 import { useMembership } from '../../../contexts/Membership';
 import { capitalise, formatNearDay, joinFacts } from '../../../lib/format';
-import { useIsWide } from '../../../theme';
 import { useTicketCounts, useTickets } from '../api';
 import { DeadlinePill, PillLine, TicketStatusPill, UnreadPill } from './Pills';
 import { TicketPicture, TicketRow } from './TicketRow';
@@ -37,7 +36,7 @@ const columnsIn = (t) => [
   },
   {
     label: t('admin.date'),
-    flex: 1.5,
+    flex: 1.7,
     render: (ticket) => capitalise(formatNearDay(ticket.createdAt)),
   },
   { label: t('admin.status'), flex: 1.4, render: (ticket) => <TicketStatusPill ticket={ticket} /> },
@@ -72,7 +71,6 @@ function NoTickets({ status, onShowAll }) {
 export function AllTickets({ initialStatus }) {
   const { t } = useTranslation('tickets');
   const { association } = useMembership();
-  const isWide = useIsWide();
   const [status, setStatus] = useState(TICKET_FILTERS.find((filter) => filter === initialStatus));
   const list = useTickets(association.id, { scope: 'all', status });
   const counts = useTicketCounts(association.id).data;
@@ -117,13 +115,7 @@ export function AllTickets({ initialStatus }) {
   );
 
   return (
-    <Screen
-      wide
-      scroll={false}
-      back={!isWide && '/admin'}
-      label={t('places.admin')}
-      title={t('places.tickets')}
-    >
+    <Screen wide scroll={false} back="/admin" label={t('places.admin')} title={t('places.tickets')}>
       <PagedList
         query={list}
         header={header}

@@ -35,8 +35,8 @@ export function ReplyBox({ ticket, form }) {
         <Input
           multiline
           ref={field.ref}
-          // On a phone, `rows` would stop the box from growing.
-          rows={IN_BROWSER ? 1 : undefined}
+          // On a phone `rows` is a limit, which only an emptied box needs in order to shrink.
+          rows={IN_BROWSER || !field.value ? 1 : undefined}
           aria-label={t('thread.write')}
           placeholder={t('thread.write')}
           invalid={Boolean(fieldState.error)}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Screen, TextField } from '../../../components/ui';
 import { useMembership } from '../../../contexts/Membership';
 import { isOnline } from '../../../lib/connection';
+import { forgetFile } from '../../../lib/device-files';
 import { toastDone } from '../../../lib/toast';
 import { useSchemaForm } from '../../../lib/writes';
 import { addDraft, removeDraft } from '../drafts/queue';
@@ -24,15 +25,18 @@ export function TicketForm({ title = '', description = '', draft }) {
   });
   const [saved, setSaved] = useState(false);
 
+  // The screen is left only once it has stopped guarding what was typed.
   useEffect(() => {
     if (saved) router.dismissTo('/tickets');
   }, [saved]);
 
   const send = form.handleSubmit(async (fields) => {
-    await addDraft(membership, fields, form.getValues('photos'));
+    const photos = form.getValues('photos');
+    await addDraft(membership, fields, photos);
     setSaved(true);
     if (!isOnline()) toastDone(t('drafts.saved'));
     if (draft) await removeDraft(draft);
+    for (const { uri } of photos) forgetFile(uri);
   });
 
   return (
