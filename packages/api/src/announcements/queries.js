@@ -35,7 +35,4 @@ export const insertAnnouncement = (tx, { id, associationId, membershipId, title,
   );
 
 export const deleteAnnouncementRow = (tx, id) =>
-  tx.row(
-    'delete from announcements where id = $1 returning id, association_id, title, created_at',
-    [id],
-  );
+  tx.row('delete from announcements where id = $1 returning id, association_id, title', [id]);

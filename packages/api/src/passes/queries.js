@@ -44,11 +44,13 @@ const MATCHES_SEARCH = `
 export async function listPasses(db, now, whose, { filter, q, cursor, limit }) {
   const { associationId, membershipId } = whose;
   const search = q && readMemberSearch(q);
+  // Open passes are few: `+ 0` has them found by their end, not by a walk through all history.
+  const order = filter && filter !== 'ended' ? 'p.seq + 0' : 'p.seq';
   const rows = await db.rows(
     `select ${PASS_JSON} as item, p.seq as cursor from passes p
-     where ${membershipId ? 'p.membership_id' : 'p.association_id'} = $2 and p.seq < $3
+     where ${membershipId ? 'p.membership_id' : 'p.association_id'} = $2 and ${order} < $3
        and ${PASS_CONDITIONS[filter] ?? true} and (${search ? MATCHES_SEARCH : true})
-     order by p.seq desc limit $4`,
+     order by ${order} desc limit $4`,
     [now, membershipId ?? associationId, cursor, limit + 1].concat(
       search ? [associationId, search.nameWords, search.flatPattern, search.platePart] : [],
     ),
