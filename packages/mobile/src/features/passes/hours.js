@@ -27,7 +27,8 @@ export function fromDraft({ startsAt, endsAt, hours, ...guest }) {
 /** "Today, 19:30 – 21:30", by the phone's clock. */
 export function formatHours({ startsAt, endsAt }) {
   const end = isSameDay(startsAt, endsAt) ? formatTime(endsAt) : formatMoment(endsAt);
-  return `${capitalise(formatMoment(startsAt))} – ${end}`;
+  // A line must not break between a day and its month.
+  return `${capitalise(formatMoment(startsAt))} – ${end.replace(' ', '\u00a0')}`;
 }
 
 // date-fns reaches other zones through a part of Intl that Hermes lacks.

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button, CallButton, EmptyState, PagedList, Section, Text } from '../../../components/ui';
 import { joinFacts } from '../../../lib/format';
 import { usePromiseToMove } from '../api';
-import { MoveStatus, PlateAndTime } from './RequestParts';
+import { RequestHeading } from './RequestHeading';
 
 function Party({ part, person }) {
   return (
@@ -38,33 +38,20 @@ function Keeper({ request: { keeper, plate } }) {
   );
 }
 
-/** The status and, for an admin who has got the driver on the phone, a way to pass that on. */
-function Answer({ request }) {
+/** The request and, for an admin who has got the driver on the phone, a way to pass that on. */
+function Summary({ request }) {
   const { t } = useTranslation('move-requests');
   const promise = usePromiseToMove(request.id);
   const isOpen = request.status === 'waiting' || request.status === 'with_admins';
   return (
-    <View className="items-start gap-2">
-      <MoveStatus request={request} />
-      {isOpen && (
-        <Button
-          small
-          variant="soft"
-          className="max-w-full"
-          label={t('markComing')}
-          onPress={promise.run}
-        />
-      )}
+    <View className="gap-2.5">
+      <RequestHeading request={request} />
+      {isOpen && <Button small variant="soft" label={t('markComing')} onPress={promise.run} />}
     </View>
   );
 }
 
-const PARTS = [
-  { name: 'plate', flex: 2, Part: PlateAndTime },
-  { name: 'columns.asker', flex: 4, Part: Asker },
-  { name: 'columns.keeper', flex: 4, Part: Keeper },
-  { name: 'columns.answer', flex: 4, Part: Answer },
-];
+const PARTS = Object.entries({ request: Summary, asker: Asker, keeper: Keeper });
 
 export function AllRequests({ query, children }) {
   const { t } = useTranslation('move-requests');
@@ -78,14 +65,13 @@ export function AllRequests({ query, children }) {
         </>
       }
       empty={<EmptyState icon={TrafficCone} title={t('empty.title')} text={t('empty.text')} />}
-      columns={PARTS.map(({ name, flex, Part }) => ({
-        label: t(name),
-        flex,
+      columns={PARTS.map(([name, Part]) => ({
+        label: t(`columns.${name}`),
         render: (request) => <Part request={request} />,
       }))}
       renderRow={(request) => (
         <View className="gap-3 p-4">
-          {PARTS.map(({ name, Part }) => (
+          {PARTS.map(([name, Part]) => (
             <Part key={name} request={request} />
           ))}
         </View>

@@ -25,7 +25,7 @@ export const waitsForUser = ({ side, status }) =>
 
 /** The user's cars that someone waits for: each once, since one answer reaches everyone. */
 export function CarsToMove({ requests }) {
-  const cars = new Map(requests.filter(waitsForUser).map((request) => [request.plate, request]));
+  const cars = new Map(requests.map((request) => [request.plate, request]));
   if (cars.size === 0) return null;
   return (
     <Card dark role="alert" className="gap-6">

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Screen } from '../../../components/ui';
+import { Button, Screen, Section } from '../../../components/ui';
 import { useMembership } from '../../../contexts/Membership';
 import { useMoveRequests } from '../api';
 import { AllRequests } from './AllRequests';
 import { AskToMove } from './AskToMove';
-import { CarsToMove } from './CarsToMove';
+import { CarsToMove, waitsForUser } from './CarsToMove';
 import { OwnRequests } from './OwnRequests';
 
 export function MoveRequests() {
@@ -14,12 +14,21 @@ export function MoveRequests() {
   const showsAll = view === 'admin';
   const query = useMoveRequests(showsAll ? 'all' : 'own');
   const List = showsAll ? AllRequests : OwnRequests;
+  const waiting = query.data?.items.filter(waitsForUser) ?? [];
+  const isOnlyForAsking = !showsAll && waiting.length === 0;
 
   return (
-    <Screen back wide={showsAll} scroll={false} label={association.name} title={t('title')}>
+    <Screen
+      back
+      wide={showsAll}
+      scroll={false}
+      label={association.name}
+      title={isOnlyForAsking ? t('title') : t('admin:blockedCars')}
+    >
       <List query={query}>
         <View className="max-w-page gap-3">
-          <CarsToMove requests={query.data?.items ?? []} />
+          <CarsToMove requests={waiting} />
+          {!isOnlyForAsking && <Section label={t('title')} />}
           <AskToMove />
           {isAdmin && !showsAll && (
             <Button

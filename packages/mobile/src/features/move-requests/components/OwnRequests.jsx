@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { CallButton, PagedList, Section, Text } from '../../../components/ui';
 import { useMembership } from '../../../contexts/Membership';
 import { waitsForUser } from './CarsToMove';
-import { MoveStatus, PlateAndTime } from './RequestParts';
+import { RequestHeading } from './RequestHeading';
 
 function OwnRequest({ request, isLatest }) {
   const { t } = useTranslation('move-requests');
@@ -14,8 +14,7 @@ function OwnRequest({ request, isLatest }) {
 
   return (
     <View aria-live={isLatest ? 'polite' : undefined} className="gap-2.5 p-4">
-      <PlateAndTime request={request} />
-      <MoveStatus request={request} />
+      <RequestHeading request={request} />
       {side !== 'asker' && <Text variant="detail">{t('youWereAsked')}</Text>}
       {isStuck && (
         <>

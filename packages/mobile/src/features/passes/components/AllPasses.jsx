@@ -17,7 +17,7 @@ const columnsIn = (t) => [
   { label: t('columns.guest'), flex: 4, render: (pass) => <GuestAndPlate pass={pass} /> },
   {
     label: t('host'),
-    flex: 3,
+    flex: 4,
     render: ({ issuer }) => (
       <View>
         <Text>{issuer.name ?? t('formerMember')}</Text>
@@ -30,11 +30,17 @@ const columnsIn = (t) => [
     flex: 3,
     render: (pass) => <Text variant="detail">{formatHours(pass)}</Text>,
   },
-  { label: t('columns.status'), flex: 4, render: (pass) => <PassStatus pass={pass} /> },
   {
-    label: t('columns.action'),
-    flex: 2.5,
-    render: (pass) => isOpenPass(pass) && <EndPassButton small variant="plain" pass={pass} />,
+    label: t('columns.status'),
+    flex: 6,
+    render: (pass) => (
+      <View className="flex-row flex-wrap items-center gap-2">
+        <View className="grow basis-40">
+          <PassStatus pass={pass} />
+        </View>
+        {isOpenPass(pass) && <EndPassButton small variant="plain" pass={pass} />}
+      </View>
+    ),
   },
 ];
 

@@ -13,6 +13,7 @@ import {
 } from '../../../components/ui';
 import { useMembership } from '../../../contexts/Membership';
 import { usePasses } from '../api';
+import { formatRomanianMoment, keepsRomanianTime } from '../hours';
 import { PassRow } from './PassRow';
 
 const soonestFirst = (one, other) => new Date(one.startsAt) - new Date(other.startsAt);
@@ -20,6 +21,9 @@ const soonestFirst = (one, other) => new Date(one.startsAt) - new Date(other.sta
 function OpenPasses({ passes }) {
   const { t } = useTranslation('passes');
   const newPass = <Button icon={Plus} label={t('new')} href="/passes/new" />;
+  const romanianHours = ({ startsAt, endsAt }) =>
+    !keepsRomanianTime(startsAt) &&
+    t('inRomania', { moment: [startsAt, endsAt].map(formatRomanianMoment).join(' – ') });
 
   if (passes.length === 0) {
     const text = t('empty.text', { hours: MAX_PASS_HOURS });
@@ -33,7 +37,7 @@ function OpenPasses({ passes }) {
     <Section label={t('yours', { used: passes.length, max: MAX_PASSES })}>
       <RowGroup>
         {[...passes].sort(soonestFirst).map((pass) => (
-          <PassRow key={pass.id} pass={pass} />
+          <PassRow key={pass.id} pass={pass} note={romanianHours(pass)} />
         ))}
       </RowGroup>
       {newPass}

@@ -6,6 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StatusPill } from '../../../components/ui';
+import { useSurface } from '../../../components/ui/surface';
 import { GateLabel } from '../../gate/components/GateLabel';
 
 // Green is kept for the gate's own word that it will open.
@@ -21,9 +22,11 @@ const LOOKS = {
 export function PassStatus({ pass }) {
   const { t } = useTranslation('passes');
   const status = pass.revokedBy === 'issuer' ? 'cancelled' : pass.status;
+  // In the dark, the soft accent is the dark card's own colour.
+  const standOut = useSurface() === 'night' && status === 'active' && { tone: 'brand' };
   return (
     <View className="flex-row flex-wrap gap-1.5">
-      <StatusPill {...LOOKS[status]} label={t(`statuses.${status}`)} />
+      <StatusPill {...LOOKS[status]} {...standOut} label={t(`statuses.${status}`)} />
       {pass.gateState && <GateLabel state={pass.gateState} />}
     </View>
   );

@@ -11,16 +11,15 @@ const TONES = {
   unknown_car: 'problem',
 };
 
-export function MoveStatus({ request: { status } }) {
+export function RequestHeading({ request: { plate, status, createdAt } }) {
   const { t } = useTranslation('move-requests');
-  return <StatusPill tone={TONES[status]} label={t(`statuses.${status}`)} />;
-}
-
-export function PlateAndTime({ request }) {
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-10 gap-y-1">
-      <Plate small number={request.plate} />
-      <Text variant="detail">{capitalise(formatMoment(request.createdAt))}</Text>
-    </View>
+    <>
+      <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
+        <Plate small number={plate} />
+        <Text variant="detail">{capitalise(formatMoment(createdAt))}</Text>
+      </View>
+      <StatusPill tone={TONES[status]} label={t(`statuses.${status}`)} />
+    </>
   );
 }
