@@ -114,7 +114,7 @@ test('a change of settings keeps the rest, and the history says what changed', a
     items.map(({ text, actorName }) => `${actorName}: ${text}`),
     [
       'Ioana Marin: Contact phone removed',
-      'Ioana Marin: Monthly price changed to RON\u00a060.50',
+      'Ioana Marin: Monthly price changed to 60.50\u00a0RON',
       'Ioana Marin: Association registered',
     ],
   );

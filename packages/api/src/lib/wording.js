@@ -32,11 +32,11 @@ const { formatter } = i18n.services;
 formatter.add('plate', spacePlate);
 formatter.addCached('day', timeFormat({ dateStyle: 'long' }));
 formatter.addCached('moment', timeFormat({ dateStyle: 'long', timeStyle: 'short' }));
-formatter.addCached(
-  'ron',
-  (locale) =>
-    new Intl.NumberFormat(regional(locale), { style: 'currency', currency: 'RON' }).format,
-);
+formatter.addCached('ron', (locale) => {
+  const digits = { minimumFractionDigits: 2, trailingZeroDisplay: 'stripIfInteger' };
+  const style = new Intl.NumberFormat(regional(locale), digits);
+  return (amount) => `${style.format(amount)}\u00a0RON`;
+});
 
 /**
  * A sentence from `locales/`. `values.context` picks a variant and `values.count` a plural.
