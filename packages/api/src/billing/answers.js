@@ -35,6 +35,7 @@ export const paymentAnswer = z.strictObject({
 });
 
 export const paymentDetailAnswer = paymentAnswer.extend({
+  paidOn: z.iso.date().nullable().describe('The Romanian date from which it counts'),
   beneficiary: z.string(),
   unitLabels: z
     .array(z.string().nullable())

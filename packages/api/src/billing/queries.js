@@ -23,6 +23,7 @@ const PAYMENTS = `payments p left join lateral (
 export const readPayment = (db, id) =>
   db.value(
     `select json_build_object(${PAYMENT_FIELDS},
+       'paidOn', romanian_date(p.settled_at),
        'beneficiary', (select name from associations where id = p.association_id),
        'unitLabels', array(select unit_label from payment_units where payment_id = p.id order by place))
      from ${PAYMENTS} where p.id = $1`,

@@ -52,7 +52,7 @@ test('a transfer buys nothing until it is confirmed, and then counts from that d
     [validFrom, validTo, status, paidBy],
     ['2027-03-12', '2027-06-12', 'active', 'self'],
   );
-  assert.match((await noticesOf(ana, 'payment'))[0].text, /150\.00 for 3 months/);
+  assert.match((await noticesOf(ana, 'payment'))[0].text, /150\sRON for 3 months/);
   await live.hears({ entity: 'payment', id: transfer.id });
   await live.hears({ entity: 'membership', id: ana.membershipId });
   const { members } = await admin.read(`/associations/${admin.associationId}/summary`);
@@ -158,7 +158,7 @@ test('a reversal keeps the row, tells the member, and gives the date that would 
     ['succeeded', 'reversed'],
   );
   const history = await admin.read(`/memberships/${ana.membershipId}/history`);
-  assert.match(history.items[0].text, /150\.00 reversed: Wrong flat$/);
+  assert.match(history.items[0].text, /150\sRON reversed: Wrong flat$/);
 
   await act(admin, right, 'reverse', { reason: 'Also wrong' });
   assert.equal((await subscriptionOf(ana)).status, 'none');
@@ -225,7 +225,7 @@ test('the monthly totals go by the Romanian date, and leave out what is not sett
   await act(admin, await recordCash(admin, ana, 5), 'reverse', { reason: 'Twice' });
   await startTransfer(ana);
   clock.set('2027-03-31T21:30:00Z');
-  await recordCash(admin, ana, 2);
+  assert.equal((await recordCash(admin, ana, 2)).paidOn, '2027-04-01');
   const { amountRon, months } = await admin.read(
     `/associations/${admin.associationId}/payment-totals`,
   );

@@ -40,7 +40,7 @@ export async function shareConfirmation(t, payment) {
         <table>
           ${facts.map(([label, value]) => html`<tr><th>${label}</th><td>${value}</td></tr>`)}
         </table>
-        ${flats.length > 0 && html`<h2>${t('collective.counted')}</h2><p>${flats.join('; ')}</p>`}
+        ${flats.length > 0 && html`<h2>${t('collective.counted')} · ${flats.length}</h2><p>${flats.join('; ')}</p>`}
         <footer>${t('confirmation.note')}</footer>
       </body>
     </html>`;

@@ -1,3 +1,5 @@
+import { useServices } from '../../contexts/Services';
+
 /**
  * The store's billing, which the entry point hands in as `paymentGateway`.
  *
@@ -23,8 +25,6 @@
  * @property {'app_store' | 'play_store'} store
  * @property {string} token The App Store's transaction id, or Google Play's purchase token.
  */
-
-import { useServices } from '../../contexts/Services';
 
 /** @returns {PaymentGateway | undefined} */
 export const usePaymentGateway = () => useServices().paymentGateway;

@@ -30,12 +30,12 @@ const TO_CONFIRM = { status: 'pending', method: 'transfer' };
 function BillingLinks({ association: { billingMode, pricePerMonthRon, iban } }) {
   const { t } = useTranslation('billing');
   return (
-    <View className="gap-3">
+    <View className="grow gap-3">
       {billingMode === 'collective' && (
         <Button label={t('collective.action')} href="/admin/billing/collective" />
       )}
       {billingMode === 'individual' && !iban && <MissingIban />}
-      <RowGroup>
+      <RowGroup className="grow justify-evenly">
         <Row
           icon={FileSpreadsheet}
           tone="accent"

@@ -13,11 +13,13 @@ import { MethodChoice, MonthsChoice, QuoteSummary, QuoteView } from './OrderPart
 
 function CheckoutButton({ quote, method, ...props }) {
   const { t } = useTranslation('billing');
-  const { amountRon, pendingTransferId } = quote;
+  const { amountRon, pendingTransferId, units } = quote;
   if (method !== 'transfer') {
     return <Button label={t('pay.amount', { amount: formatRon(amountRon) })} {...props} />;
   }
-  if (!pendingTransferId || props.busy) return <Button label={t('pay.byTransfer')} {...props} />;
+  if (!pendingTransferId) {
+    return <Button label={units ? t('continue') : t('pay.byTransfer')} {...props} />;
+  }
   return (
     <Notice tone="waiting" text={t('errors.transfer_pending')}>
       <Button label={t('pay.seeTransfer')} href={`/payments/${pendingTransferId}`} />

@@ -4,14 +4,11 @@ import { Card, QueryView, Text } from '../../../components/ui';
 import { capitalise, formatMonth, formatRon, joinFacts } from '../../../lib/format';
 import { useMonthlyTotals } from '../api';
 
-const NAMED_EVERY = 3;
-
 function Bars({ months }) {
   const highest = Math.max(1, ...months.map(({ amountRon }) => amountRon));
   const inWords = months.map(
     ({ month, amountRon }) => `${formatMonth(month)}: ${formatRon(amountRon)}`,
   );
-  const named = months.filter((_, index) => (index + 1) % NAMED_EVERY === 0);
 
   return (
     <View accessible role="img" aria-label={inWords.join('; ')} className="grow gap-1.5">
@@ -27,10 +24,14 @@ function Bars({ months }) {
         ))}
       </View>
       <View className="flex-row gap-1.5">
-        {named.map(({ month }) => (
-          <Text key={month} variant="tab" tone="muted" className="flex-1 text-right">
-            {formatMonth(month, { short: true })}
-          </Text>
+        {months.map(({ month }, index) => (
+          <View key={month} className="flex-1 items-center">
+            {index % 2 === 1 && (
+              <Text variant="tab" tone="muted" className="w-11 text-center">
+                {formatMonth(month, { short: true })}
+              </Text>
+            )}
+          </View>
         ))}
       </View>
     </View>

@@ -6,7 +6,19 @@ import { formatRon, joinFacts } from '../../../lib/format';
 import { toastDone } from '../../../lib/toast';
 import { useSchemaForm } from '../../../lib/writes';
 import { usePaymentAction } from '../api';
-import { nameFlats, namePayer } from '../wording';
+import { namePayer } from '../wording';
+
+function wordQuestion(t, payment) {
+  const { membershipId, reference, unitLabel } = payment;
+  const amount = formatRon(payment.amountRon);
+  if (!membershipId) {
+    const text = t('collective.confirmText', { amount });
+    return { title: t('collective.confirm'), text, action: t('collective.confirmYes') };
+  }
+  const payer = joinFacts(namePayer(t, payment), unitLabel);
+  const text = t('confirm.text', { amount, reference, payer });
+  return { title: t('confirm.title'), text, action: t('confirm.yes') };
+}
 
 export function ConfirmTransferButton({ payment, ...look }) {
   const { t } = useTranslation('billing');
@@ -15,13 +27,7 @@ export function ConfirmTransferButton({ payment, ...look }) {
   });
 
   async function ask() {
-    const text = t('confirm.text', {
-      amount: formatRon(payment.amountRon),
-      reference: payment.reference,
-      payer: joinFacts(namePayer(t, payment), nameFlats(t, payment)),
-    });
-    const question = { title: t('confirm.title'), text, action: t('confirm.yes'), danger: false };
-    if (await askToConfirm(question)) await confirm.run();
+    if (await askToConfirm({ ...wordQuestion(t, payment), danger: false })) await confirm.run();
   }
   return <Button label={t('confirm.action')} onPress={ask} {...look} />;
 }

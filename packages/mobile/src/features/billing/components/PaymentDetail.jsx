@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, QueryView, Row, RowGroup, Screen, Text } from '../../../components/ui';
 import { useMembership } from '../../../contexts/Membership';
 import { formatDay, formatRon } from '../../../lib/format';
+import { leaveScreen } from '../../../lib/navigation';
 import { usePayment } from '../api';
 import { shareConfirmation } from '../confirmation';
 import { isPendingTransfer, listPaymentFacts } from '../facts';
@@ -11,12 +12,13 @@ import { CancelPaymentButton, ConfirmTransferButton, ReversePaymentButton } from
 import { PaymentStatus } from './PaymentRow';
 import { TransferDetails } from './TransferDetails';
 
-function explainStatus(t, { status, method, failure, reason, expiresAt }) {
+function explainStatus(t, { membershipId, status, method, failure, reason, expiresAt }) {
   if (status === 'succeeded') return null;
   if (status === 'reversed') return t('reverse.because', { reason });
   if (method !== 'transfer') return failure ? t('store.failed') : t('store.pendingText');
   if (failure) return t(`failures.${failure}`);
-  return t('transfer.deadline', { day: formatDay(expiresAt) });
+  const day = formatDay(expiresAt);
+  return membershipId ? t('transfer.deadline', { day }) : t('collective.deadline', { day });
 }
 
 function PaymentFacts({ payment }) {
@@ -38,6 +40,37 @@ function PaymentFacts({ payment }) {
   );
 }
 
+function MainAction({ payment, isAdmin, isOwn }) {
+  const { t } = useTranslation('billing');
+  if (payment.status === 'succeeded') {
+    const share = () => shareConfirmation(t, payment);
+    return <Button icon={Share2} label={t('confirmation.share')} onPress={share} />;
+  }
+  return (
+    <>
+      {isAdmin && isPendingTransfer(payment) && (
+        <ConfirmTransferButton payment={payment} variant={isOwn ? 'soft' : 'accent'} />
+      )}
+      {isOwn && payment.status === 'pending' && (
+        <Button label={t('done')} onPress={() => leaveScreen('/parking')} />
+      )}
+    </>
+  );
+}
+
+function PaymentBody({ payment, isAdmin, isOwn }) {
+  const { status, membershipId, unitLabels } = payment;
+  const isToBeSent = isOwn && isPendingTransfer(payment);
+  return (
+    <>
+      {isToBeSent ? <TransferDetails payment={payment} /> : <PaymentFacts payment={payment} />}
+      {!membershipId && <CountedFlats units={unitLabels.map((unitLabel) => ({ unitLabel }))} />}
+      {status === 'pending' && <CancelPaymentButton payment={payment} />}
+      {status === 'succeeded' && isAdmin && <ReversePaymentButton payment={payment} />}
+    </>
+  );
+}
+
 export function PaymentDetail({ id }) {
   const { t } = useTranslation('billing');
   const { memberships } = useMembership();
@@ -46,35 +79,16 @@ export function PaymentDetail({ id }) {
   // A link can lead here from any of the user's associations.
   const viewer = memberships.find(({ associationId }) => associationId === payment?.associationId);
   const isAdmin = viewer?.role === 'admin';
-
-  function renderMainAction() {
-    if (isAdmin && isPendingTransfer(payment)) return <ConfirmTransferButton payment={payment} />;
-    if (payment.status !== 'succeeded') return null;
-    const share = () => shareConfirmation(t, payment);
-    return <Button icon={Share2} label={t('confirmation.share')} onPress={share} />;
-  }
-
-  function renderBody({ status, membershipId, iban, unitLabels }) {
-    const isPayer = !isAdmin || !membershipId || membershipId === viewer.id;
-    const isToBeSent = isPayer && isPendingTransfer(payment) && iban;
-    return (
-      <>
-        {isToBeSent ? <TransferDetails payment={payment} /> : <PaymentFacts payment={payment} />}
-        {!membershipId && <CountedFlats units={unitLabels.map((unitLabel) => ({ unitLabel }))} />}
-        {status === 'pending' && <CancelPaymentButton payment={payment} />}
-        {status === 'succeeded' && isAdmin && <ReversePaymentButton payment={payment} />}
-      </>
-    );
-  }
+  const seen = { payment, isAdmin, isOwn: viewer?.id === payment?.membershipId };
 
   return (
     <Screen
       label={payment?.beneficiary}
       title={payment?.unitCount ? t('collective.title') : t('payment.title')}
       back={isAdmin ? '/admin/billing' : '/parking'}
-      footer={viewer && renderMainAction()}
+      footer={viewer && <MainAction {...seen} />}
     >
-      <QueryView query={query}>{renderBody}</QueryView>
+      <QueryView query={query}>{() => <PaymentBody {...seen} />}</QueryView>
     </Screen>
   );
 }

@@ -1,0 +1,121 @@
+import { onlineManager } from '@tanstack/react-query';
+import { handOverPage } from '../src/lib/device-files';
+import { act, aMembership, fireEvent, openApp, refusal, screen, settle } from './support/app';
+
+jest.mock('../src/lib/device-files', () => ({ handOverPage: jest.fn() }));
+jest.mock('../src/lib/print-fonts', () => ({ printFontFaces: async () => [] }));
+
+const QUOTE = {
+  amountRon: 50,
+  pricePerMonthRon: 50,
+  months: 1,
+  methods: ['card', 'wallet', 'transfer'],
+  validTo: '2031-04-10',
+};
+const PAYMENT = {
+  associationId: 'association-1',
+  membershipId: 'membership-1',
+  beneficiary: 'Teilor Residence',
+  amountRon: 50,
+  months: 1,
+  method: 'card',
+  productId: 'parking.5000',
+  unitLabels: [],
+};
+
+const aGateway = (start) => ({ start: jest.fn(start), onPurchase: () => () => {} });
+const writesIn = (requests) => requests.filter(({ route }) => route.startsWith('POST /payments'));
+
+const openPay = (paymentGateway, { quote, ...options } = {}) =>
+  openApp('/pay', {
+    services: { paymentGateway },
+    answers: {
+      'GET /associations/association-1/quote': { ...QUOTE, ...quote },
+      'POST /payments': ({ body }) => ({ ...PAYMENT, ...body }),
+    },
+    ...options,
+  });
+
+async function press(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await settle(500);
+}
+
+test('with no gateway handed in, Pay offers bank transfer alone', async () => {
+  await openPay(undefined);
+  expect(screen.getByRole('radio', { name: /Bank transfer/ })).toBeChecked();
+  expect(screen.queryByText(/^(Card|Wallet)$/)).toBeNull();
+});
+
+test('with no way to pay, a resident is sent to the administrator', async () => {
+  const memberships = [aMembership({ association: { iban: null } })];
+  await openPay(undefined, { memberships, quote: { methods: ['card', 'wallet'] } });
+  expect(screen.getByRole('button', { name: 'Call the administrator' })).toBeOnTheScreen();
+});
+
+test('a failed purchase is cancelled, and trying again is a new payment', async () => {
+  const gateway = aGateway(async () => 'failed');
+  const { requests, pathname } = await openPay(gateway);
+  await press(/^Pay 50/);
+  expect(screen.getByText(/You were not charged/)).toBeOnTheScreen();
+  await press(/^Pay 50/);
+
+  const [first, cancellation, second] = writesIn(requests);
+  const order = { paymentId: first.body.id, productId: 'parking.5000', method: 'card' };
+  expect(gateway.start).toHaveBeenNthCalledWith(1, 1, order);
+  expect(cancellation.route).toBe(`POST /payments/${first.body.id}/cancel`);
+  expect(second.body.id).not.toBe(first.body.id);
+  expect(pathname()).toBe('/pay');
+});
+
+test('a gateway that breaks may have charged, so the payment is left pending', async () => {
+  const { requests, pathname } = await openPay(aGateway(() => Promise.reject(new Error('lost'))));
+  await press(/^Pay 50/);
+  const writes = writesIn(requests);
+  expect(writes).toHaveLength(1);
+  expect(pathname()).toBe(`/payments/${writes[0].body.id}`);
+});
+
+test('paying is blocked offline', async () => {
+  await openPay(aGateway());
+  await act(async () => onlineManager.setOnline(false));
+  expect(screen.getByText('Payments need a connection')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Pay/ })).toBeNull();
+});
+
+test('a purchase from an earlier launch is sent at start, and again until the API has it', async () => {
+  const finish = jest.fn();
+  const purchase = { paymentId: 'payment-1', store: 'play_store', token: 'abc' };
+  function onPurchase(deliver) {
+    deliver(purchase).then(finish, () => {});
+    return () => {};
+  }
+  const receive = jest.fn(() => PAYMENT).mockReturnValueOnce(refusal(503, 'unavailable'));
+  await openApp('/', {
+    services: { paymentGateway: { onPurchase } },
+    answers: { 'POST /payments/payment-1/store-receipt': receive },
+  });
+  expect(receive.mock.calls[0][0].body).toEqual({ store: 'play_store', token: 'abc' });
+  expect(finish).not.toHaveBeenCalled();
+
+  await settle(30_000);
+  await settle();
+  expect(finish).toHaveBeenCalledTimes(1);
+});
+
+test('the confirmation is a PDF with the day of payment, and keeps a name as text', async () => {
+  const payment = {
+    ...PAYMENT,
+    id: 'payment-1',
+    status: 'succeeded',
+    payerName: '<b>Ana</b>',
+    paidOn: '2027-03-01',
+  };
+  await openApp('/payments/payment-1', { answers: { 'GET /payments/payment-1': payment } });
+  await press('Share confirmation');
+
+  const [page, name] = handOverPage.mock.calls[0];
+  expect(page).toContain('1 March 2027');
+  expect(page).toContain('&lt;b&gt;Ana&lt;/b&gt;');
+  expect(name).toMatch(/^Payment-confirmation-.*\.pdf$/);
+});
