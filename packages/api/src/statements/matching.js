@@ -43,6 +43,7 @@ export function matchCredits(credits, { payments, held, period, priceInBani }) {
   const index = indexPayments(payments);
   const byId = new Map(payments.map((payment) => [payment.id, payment]));
   const lines = credits.map((credit) => toLine(credit, index, held));
+  // The oldest line takes the oldest payment, which leaves no later line without its own.
   const oldestFirst = lines.toSorted((a, b) => daysBetween(b.date, a.date));
 
   const taken = new Set();
@@ -50,6 +51,7 @@ export function matchCredits(credits, { payments, held, period, priceInBani }) {
     candidates.filter((payment) => !taken.has(payment) && payment.bani === line.bani);
   const pendingAmong = (line, candidates) =>
     freeFor(line, candidates).find(({ status }) => status === 'pending');
+  const holdersOf = ({ named }) => (named ? index.holdingReference(named.reference) : []);
   const twinAmong = (line, candidates) =>
     freeFor(line, candidates).find((payment) => holdsTwinOf(payment, line, period));
   const settledAmong = (line, candidates) =>
@@ -63,7 +65,12 @@ export function matchCredits(credits, { payments, held, period, priceInBani }) {
 
   for (const findPayment of [
     (line) => byId.get(held[line.key]),
-    (line) => line.named && twinAmong(line, index.holdingReference(line.named.reference)),
+    (line) =>
+      twinAmong(
+        line,
+        holdersOf(line).filter((each) => each.line.date === line.date),
+      ),
+    (line) => twinAmong(line, holdersOf(line)),
     (line) => line.named && pendingAmong(line, [line.named]),
     (line) => line.named && settledAmong(line, [line.named]),
     (line) => line.named && settledAmong(line, index.ofPayer(line.named.payer?.id)),

@@ -2,8 +2,8 @@ import { DAYS_TO_BOOK, DAYS_TO_NOTICE } from './lookalikes.js';
 
 /**
  * The transfers that a statement's credits may be about: those that they name, those that wait,
- * and those settled or booked around its dates. The payer is a user, so that an old reference
- * follows someone who left and joined again.
+ * and those settled or booked around its dates. They come oldest first, the reversed ones last.
+ * The payer is a user, so that an old reference follows someone who left and joined again.
  */
 export const listRelatedTransfers = (db, associationId, { from, to }, references) =>
   db.value(
@@ -11,9 +11,7 @@ export const listRelatedTransfers = (db, associationId, { from, to }, references
        'id', p.id, 'reference', p.reference, 'status', p.status, 'months', p.months,
        'bani', (p.amount_ron * 100)::bigint, 'createdOn', romanian_date(p.created_at),
        'settledOn', romanian_date(p.settled_at), 'reversedOn', romanian_date(p.reversed_at),
-       'line', (
-         select jsonb_build_object('date', booked_on, 'reference', reference)
-         from statement_lines where payment_id = p.id order by booked_on limit 1),
+       'line', to_jsonb(line),
        'payer', (
          select jsonb_build_object(
            'id', m.user_id, 'name', (select name from users where id = m.user_id),
@@ -21,8 +19,12 @@ export const listRelatedTransfers = (db, associationId, { from, to }, references
              select id from memberships
              where user_id = m.user_id and association_id = $1 and live and status = 'approved'))
          from memberships m where m.id = p.membership_id)
-     ) order by p.status = 'reversed', p.seq), '[]')
+     ) order by p.status = 'reversed', line.date, p.settled_at), '[]')
      from payments p
+     left join lateral (
+       select booked_on as date, reference from statement_lines
+       where payment_id = p.id order by booked_on limit 1
+     ) line on true
      where p.id = any(array(
        select id from payments where reference = any($4)
        union all
