@@ -2,7 +2,9 @@ import { EntityDecoder } from '@nodable/entities';
 import { XMLParser } from 'fast-xml-parser';
 import { checkedBani } from './amounts.js';
 import { readDate } from './dates.js';
-import { unlessDamaged, unreadable } from './problems.js';
+import { requireAtMost, unlessDamaged, unreadable } from './problems.js';
+
+const MAX_TAGS = 600_000;
 
 const parser = new XMLParser({
   removeNSPrefix: true,
@@ -52,6 +54,7 @@ export async function readCamt(text) {
   if (/<!(DOCTYPE|ENTITY)/i.test(text)) throw unreadable('xml_entities');
   if (!text.includes('BkToCstmrStmt')) throw unreadable('unknown_format');
   if (!/<\/(\w+:)?Document>$/.test(text.trimEnd().slice(-40))) throw unreadable('damaged');
+  requireAtMost(MAX_TAGS, '<', text);
 
   const { Document } = await unlessDamaged(() => parser.parse(text));
   return listOf(Document)

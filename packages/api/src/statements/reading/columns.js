@@ -68,7 +68,8 @@ function readHeader(row) {
     state: best('state'),
     payer: best('payer'),
     kinds: [...all('direction'), ...all('kind')],
-    details: all('details'),
+    // By name, so that a line's text is the same in whatever order the columns come.
+    details: all('details').sort((a, b) => headers[a].localeCompare(headers[b], 'en')),
     balances: all('balance'),
     unknown: all(undefined),
   };

@@ -1,12 +1,10 @@
 import { detect } from 'chardet';
 import { fileTypeFromBuffer } from 'file-type';
 import { digestOf } from '../../lib/secrets.js';
-import { readCamt } from './camt.js';
 import { readCsv } from './csv.js';
 import { isMt940, readMt940 } from './mt940.js';
 import { unlessDamaged, unreadable } from './problems.js';
 import { possibleReferences } from './words.js';
-import { readXlsx } from './xlsx.js';
 
 /**
  * @typedef {object} Credit An incoming line in RON.
@@ -19,7 +17,7 @@ import { readXlsx } from './xlsx.js';
  */
 
 const MAX_CREDITS = 20_000;
-const MAX_REFERENCES = 20;
+const SEARCHED_LENGTH = 4000;
 const MAX_TEXT_LENGTH = 500;
 
 // Some banks' ".xls" is a web page or Excel 2003's XML.
@@ -27,6 +25,10 @@ const EXCEL_MARKUP = /<(html|table|(\w+:)?Workbook)\b/i;
 // Where the payer has no field of their own: after a label, or else just before their IBAN.
 const PAYER_IN_TEXT =
   /(?:\b(?:ordonator|platitor):? |; ?)(\p{L}[\p{L} .&'-]{2,70}?)[ ;]+(?:din contul:? )?RO\d\d[A-Z]{4}/iu;
+
+// Loaded when needed, since their libraries would slow the start of every thread.
+const readXlsx = async (bytes, today) => (await import('./xlsx.js')).readXlsx(bytes, today);
+const readCamt = async (text) => (await import('./camt.js')).readCamt(text);
 
 async function readTransactions(bytes, today) {
   const type = await unlessDamaged(() => fileTypeFromBuffer(bytes));
@@ -72,7 +74,7 @@ export async function readCredits(bytes, today) {
       bani,
       payer: payer || (PAYER_IN_TEXT.exec(text)?.[1] ?? null),
       text,
-      references: possibleReferences(`${wording.text} ${otherText}`).slice(0, MAX_REFERENCES),
+      references: possibleReferences(`${wording.text} ${otherText}`.slice(0, SEARCHED_LENGTH)),
     };
   });
 }

@@ -1,11 +1,12 @@
 import Papa from 'papaparse';
 import { findHeader } from './columns.js';
-import { unreadable } from './problems.js';
+import { requireAtMost, unreadable } from './problems.js';
 import { readTable } from './table.js';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const HEAD_LENGTH = 32 * 1024;
 const MAX_ROWS = 200_000;
+const MAX_CELLS = 1_000_000;
 
 // ="0123" is how a file keeps Excel from taking text for a number.
 const cleanCell = (cell) => cell.trim().replace(/^="(.*)"$/s, '$1');
@@ -15,7 +16,6 @@ function split(text, delimiter) {
   return Papa.parse(text.replace(spaceBeforeQuote, '$1"'), {
     delimiter,
     newline: '\n',
-    preview: MAX_ROWS,
     transform: cleanCell,
   });
 }
@@ -24,9 +24,11 @@ export function readCsv(text, today) {
   // Decimal commas and titles above the table mislead a count, so the header picks the separator.
   const head = text.slice(0, HEAD_LENGTH);
   const scores = SEPARATORS.map((separator) => findHeader(split(head, separator).data).score);
-  const { data, errors, meta } = split(text, SEPARATORS[scores.indexOf(Math.max(...scores))]);
+  const separator = SEPARATORS[scores.indexOf(Math.max(...scores))];
+  requireAtMost(MAX_ROWS, '\n', text);
+  requireAtMost(MAX_CELLS, separator, text);
 
-  if (meta.truncated) throw unreadable('too_big');
+  const { data, errors } = split(text, separator);
   if (errors.length > 0 && findHeader(data).isComplete) {
     throw unreadable('row_uneven', { line: errors[0].row + 1 });
   }

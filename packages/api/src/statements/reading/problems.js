@@ -36,6 +36,14 @@ export function unreadable(problem, { line, value, cause } = {}) {
   });
 }
 
+/** Refuses a text that a parser would cut, at each `mark`, into too many pieces to hold. */
+export function requireAtMost(max, mark, text) {
+  let count = 0;
+  for (let at = text.indexOf(mark); at >= 0; at = text.indexOf(mark, at + 1)) {
+    if (++count > max) throw unreadable('too_big');
+  }
+}
+
 /** Runs a library over the file's content, where whatever it throws means damage. */
 export async function unlessDamaged(read) {
   try {

@@ -4,6 +4,7 @@ import { isDate, readDates } from './dates.js';
 import { unreadable } from './problems.js';
 import { plainWords, possibleReferences } from './words.js';
 
+const LONGEST_LABEL = 60;
 const SUM_LABEL = /^((sub)?total\w*|sold\w*|rulaj\w*|sum[ae]?|summe|(\w+ )?balance)\b/;
 // On a row with a date, only these whole labels: a payer may write "sold restant" too.
 const BALANCE_LABEL =
@@ -18,7 +19,8 @@ const ACCOUNT_CURRENCY =
 
 const cellAt = (row, index) => row[index] ?? '';
 const textAt = (row, indexes) => indexes.map((index) => cellAt(row, index)).join(' ');
-const hasCell = (row, label) => row.some((cell) => cell !== '' && label.test(plainWords(cell)));
+const hasCell = (row, label) =>
+  row.some((cell) => cell.length <= LONGEST_LABEL && label.test(plainWords(cell)));
 const hasReference = (row) => possibleReferences(row.join(' ')).length > 0;
 
 function currencyOfAccount(row) {
