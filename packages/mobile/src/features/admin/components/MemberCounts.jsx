@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Text } from '../../../components/ui';
-import { useIsCramped } from '../use-cramped';
+import { useIsCramped } from '../../../components/use-cramped';
 
 const COUNTED = ['active', 'subscription_valid', 'needs_contact'];
+const ROOM_FOR_THREE = 360;
 
 export function MemberCounts({ counts }) {
   const { t } = useTranslation('admin');
-  const isRow = !useIsCramped();
+  const isRow = !useIsCramped(ROOM_FOR_THREE);
 
   return (
     <View className={`gap-2 ${isRow ? 'flex-row' : ''}`}>

@@ -12,6 +12,7 @@ import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { Button, QueryView, Row, RowGroup, Section, Skeleton } from '../../../components/ui';
+import { useIsCramped } from '../../../components/use-cramped';
 import { capitalise, formatMoment, joinFacts } from '../../../lib/format';
 import { useMembershipHistory } from '../api';
 
@@ -33,6 +34,7 @@ const ICONS = {
 /** What was done, when and by whom. With `namesMember` it also says to whom, and leads to them. */
 export function HistoryEntryRow({ entry, namesMember }) {
   const { t } = useTranslation('history');
+  const isCramped = useIsCramped();
   const { action, text, actorId, actorName, membershipId, memberName, createdAt } = entry;
   const actor = actorId ? t('by', { name: actorName ?? t('members:nameless') }) : t('automatic');
   const member = namesMember &&
@@ -44,7 +46,7 @@ export function HistoryEntryRow({ entry, namesMember }) {
 
   return (
     <Row
-      icon={ICONS[action.split('_')[0]] ?? User}
+      icon={!isCramped && (ICONS[action.split('_')[0]] ?? User)}
       title={text}
       detail={joinFacts(capitalise(formatMoment(createdAt)), !isOwnDoing && actor)}
       {...member}

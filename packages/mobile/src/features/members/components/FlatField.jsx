@@ -4,8 +4,10 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FieldFrame, Input } from '../../../components/ui';
+import { useIsCramped } from '../../../components/use-cramped';
 
-const PARTS = ['number', 'block', 'stair'];
+const PART_WIDTHS = { number: 'flex-[4]', block: 'flex-[3]', stair: 'flex-[3]' };
+const ROOM_FOR_THREE = 290;
 
 /** The label for what was typed. Reading it back drops a typed "ap." or a leading zero. */
 function labelFor(typed) {
@@ -17,6 +19,7 @@ function labelFor(typed) {
 export function FlatField({ form, hint, autoFocus, onSubmit }) {
   const { t } = useTranslation('members');
   const noteId = useId();
+  const isRow = !useIsCramped(ROOM_FOR_THREE);
   const { field, fieldState } = useController({ control: form.control, name: 'unitLabel' });
   const [typed, setTyped] = useState(() => readFlat(field.value));
   const error = fieldState.error && {
@@ -30,13 +33,9 @@ export function FlatField({ form, hint, autoFocus, onSubmit }) {
 
   return (
     <FieldFrame hint={hint ?? t('flat.hint')} error={error} noteId={noteId}>
-      <View className="flex-row items-end gap-2">
-        {PARTS.map((part) => (
-          <FieldFrame
-            key={part}
-            label={t(`flat.${part}`)}
-            className={part === 'number' ? 'flex-[4]' : 'flex-[3]'}
-          >
+      <View className={`gap-2 ${isRow ? 'flex-row items-end' : ''}`}>
+        {Object.entries(PART_WIDTHS).map(([part, width]) => (
+          <FieldFrame key={part} label={t(`flat.${part}`)} className={isRow ? width : ''}>
             <Input
               capitals
               aria-label={t(`flat.${part}`)}

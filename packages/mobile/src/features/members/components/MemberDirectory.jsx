@@ -4,10 +4,11 @@ import Download from 'lucide-react-native/icons/download';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
+  ButtonRow,
   Chips,
   EmptyState,
   IconButton,
@@ -15,20 +16,20 @@ import {
   Screen,
   SearchBox,
 } from '../../../components/ui';
+import { useIsCramped } from '../../../components/use-cramped';
 import { useMembership } from '../../../contexts/Membership';
 import { useIsWide } from '../../../theme';
 import { useAssociationSummary } from '../../admin/api';
 import { shareMemberSheet, useMemberDirectory } from '../api';
 import { EnterMemberSheet } from './EnteredMember';
-import { directoryColumns, DirectoryRow, memberHref } from './MemberRows';
+import { useMemberColumns } from './MemberColumns';
+import { DirectoryRow, memberHref } from './MemberRows';
 
 const setFilter = (filter) => router.setParams({ filter });
 
 const renderRow = (member) => <DirectoryRow member={member} />;
 
-function HeaderAction(props) {
-  return useIsWide() ? <Button small variant="plain" {...props} /> : <IconButton {...props} />;
-}
+const WordedAction = (props) => <Button small variant="plain" className="grow" {...props} />;
 
 function Nobody({ filter, search }) {
   const { t } = useTranslation('members');
@@ -60,7 +61,9 @@ export function MemberDirectory() {
   const [isEntering, setEntering] = useState(false);
   const counts = useAssociationSummary(association.id).data?.members;
   const query = useMemberDirectory(association.id, { filter, q: search });
-  const columns = useMemo(() => directoryColumns(t), [t]);
+  const columns = useMemberColumns();
+  const isCramped = useIsCramped();
+  const Action = useIsWide() || isCramped ? WordedAction : IconButton;
 
   const filters = [
     { value: undefined, label: t('all'), count: counts?.all },
@@ -72,6 +75,12 @@ export function MemberDirectory() {
   ];
   const exportAll = () =>
     shareMemberSheet(association.id, `${t('places.members')} ${association.name}`);
+  const actions = (
+    <>
+      <Action icon={Download} label={t('export')} onPress={exportAll} />
+      <Action icon={UserPlus} label={t('enter.action')} onPress={() => setEntering(true)} />
+    </>
+  );
 
   return (
     <Screen
@@ -80,16 +89,7 @@ export function MemberDirectory() {
       scroll={false}
       label={t('places.admin')}
       title={t('places.members')}
-      actions={
-        <>
-          <HeaderAction icon={Download} label={t('export')} onPress={exportAll} />
-          <HeaderAction
-            icon={UserPlus}
-            label={t('enter.action')}
-            onPress={() => setEntering(true)}
-          />
-        </>
-      }
+      actions={!isCramped && actions}
     >
       <PagedList
         query={query}
@@ -98,6 +98,7 @@ export function MemberDirectory() {
         rowHref={memberHref}
         header={
           <>
+            {isCramped && <ButtonRow>{actions}</ButtonRow>}
             <SearchBox label={t('search')} onSearch={setSearch} />
             <Chips
               scroll
