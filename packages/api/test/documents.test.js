@@ -5,9 +5,10 @@ import sharp from 'sharp';
 import { DAY } from '../src/lib/clock.js';
 import { startApi } from './support/api.js';
 import { bodyOf, formOf, outcomeOf } from './support/client.js';
+import { postHugeFile } from './support/huge-file.js';
 import { SAMPLE_PDF, samplePicture } from './support/samples.js';
 
-const { clock, files, mailer, newAdmin, newPending, runJobs, storedFiles } = await startApi({
+const { clock, files, mailer, newAdmin, newPending, runJobs, storedFiles, url } = await startApi({
   LOG_LEVEL: 'silent',
 });
 const admin = await newAdmin();
@@ -136,4 +137,10 @@ test("a proof's file goes 30 days after the decision, which stays", async () => 
   }
   const [kept] = (await member.read(`/memberships/${member.membershipId}/documents`)).items;
   assert.deepEqual([kept.status, kept.filePath], ['approved', null]);
+});
+
+test('a file that is far too large is refused without waiting for the rest of it', async () => {
+  const path = `/memberships/${admin.membershipId}/documents`;
+  const answer = await postHugeFile(url + path, admin, 100 * 2 ** 20, 12 * 2 ** 20);
+  assert.equal(outcomeOf(answer), '413 too_large');
 });

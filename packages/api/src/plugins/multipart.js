@@ -4,11 +4,13 @@ import { Refusal } from '../lib/refusal.js';
 
 const FIELD_LIMITS = { fields: 20, fieldSize: 64 * 1024 };
 
+function refuseSize(maxBytes) {
+  const message = `A file can be ${maxBytes / 2 ** 20} MiB at most.`;
+  return new Refusal('too_large', { message, limit: 'file_size' });
+}
+
 function refuseForm(error, { field, maxFiles, maxBytes }) {
-  if (error.code === 'FST_REQ_FILE_TOO_LARGE') {
-    const message = `A file can be ${maxBytes / 2 ** 20} MiB at most.`;
-    return new Refusal('too_large', { message, limit: 'file_size' });
-  }
+  if (error.code === 'FST_REQ_FILE_TOO_LARGE') return refuseSize(maxBytes);
   if (error.code === 'FST_FILES_LIMIT') {
     const message = `No more than ${maxFiles} can be sent as "${field}".`;
     return new Refusal('invalid', { message, fields: { [field]: 'too_many_files' } });
@@ -18,6 +20,10 @@ function refuseForm(error, { field, maxFiles, maxBytes }) {
 }
 
 async function receiveForm(request, upload) {
+  // The parser would read a file that is too large to its very end before saying so.
+  const room = upload.maxFiles * upload.maxBytes + FIELD_LIMITS.fields * FIELD_LIMITS.fieldSize;
+  if (request.headers['content-length'] > room) throw refuseSize(upload.maxBytes);
+
   const limits = { ...FIELD_LIMITS, files: upload.maxFiles, fileSize: upload.maxBytes };
   const { files, values } = await request.saveRequestFiles({ limits }).catch((error) => {
     throw refuseForm(error, upload);
