@@ -104,7 +104,11 @@
           <ul id="inbox" tabindex="0"></ul>
         </section>
         <section>
-          <h2>Store</h2>
+          <h2>Bank and store</h2>
+          <p>
+            <a href="/dev/statement.csv" download>Download a bank statement</a> that pays the
+            pending transfers.
+          </p>
           <p>Buys a pending card or wallet payment, and shows the receipt to send.</p>
           <form id="purchase" class="row">
             <label>Payment id <input name="paymentId" required /></label>

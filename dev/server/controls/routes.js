@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
 import { control } from './control.js';
 import { gateControls } from './gate.js';
+import { inventStatement } from './statement.js';
 
 const serve = (name, type) => async (request, reply) =>
   reply.type(type).send(await readFile(new URL(name, import.meta.url)));
@@ -30,6 +31,10 @@ export async function controlRoutes(app, { services, jobs, logins }) {
 
   app.post('/store/purchases', control({ paymentId: z.guid().toLowerCase() }), async ({ body }) =>
     stores.purchase(body.paymentId),
+  );
+
+  app.get('/statement.csv', control(), async (request, reply) =>
+    reply.type('text/csv').send(await inventStatement(services)),
   );
 
   app.put('/clock', control({ now: z.iso.datetime({ offset: true }) }), async ({ body }) => {
