@@ -22,12 +22,13 @@ export async function bodyOf(answer) {
 }
 
 /** Calls the API at `url`. Each call resolves to `{ status, headers, body }`. */
-export function createCaller(url, token) {
+export function createCaller(url, token, moreHeaders) {
   async function send(method, path, body) {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(url + path, {
       method,
       headers: {
+        ...moreHeaders,
         ...(token && { authorization: `Bearer ${token}` }),
         ...(isJson && { 'content-type': 'application/json' }),
       },

@@ -1,0 +1,22 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+/** Asks until `check` gives something, and resolves to how many seconds that took. */
+export async function secondsUntil(what, check, limitSeconds = 60) {
+  const start = performance.now();
+  const elapsed = () => (performance.now() - start) / 1000;
+  while (!(await check())) {
+    if (elapsed() > limitSeconds) throw new Error(`Waited ${limitSeconds} s in vain until ${what}`);
+    await sleep(100);
+  }
+  return Number(elapsed().toFixed(1));
+}
+
+/** A call's answer, with the `ms` that it took. Where none came, its `status` is 0. */
+export async function timed(call) {
+  const start = performance.now();
+  const answer = await call().catch(() => ({ status: 0 }));
+  return { ...answer, ms: Math.round(performance.now() - start) };
+}
+
+export const percentile = (answers, share) =>
+  answers.map(({ ms }) => ms).sort((a, b) => a - b)[Math.ceil(answers.length * share) - 1];
