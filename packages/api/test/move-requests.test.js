@@ -135,6 +135,14 @@ test("a pass is no way to learn for free whether a plate is a neighbour's", asyn
   }
 });
 
+test("one's former guest, now a neighbour's, is the neighbour's to move", async () => {
+  const { asker, owner: host } = await newYard();
+  await bodyOf(requestPass(asker, clock.now(), { plate: 'B902FIX' }));
+  clock.advance(DAY);
+  await bodyOf(requestPass(host, clock.now(), { plate: 'B902FIX' }));
+  assert.equal((await asked(asker, 'B902FIX')).status, 'waiting');
+});
+
 test('for an owner with no account, the admins are asked to call and can answer', async () => {
   const { admin, asker } = await newYard();
   const { id } = await bodyOf(

@@ -61,7 +61,8 @@ export async function listAllMoveRequests(db, now, readerId, associationId, { cu
 /**
  * The member who answers for a car: its owner, or else the host of its latest pass. A guest may
  * come a little early, and the one who has overstayed is the likeliest to be in the way.
- * The asker comes before anyone: being told so costs no request, so it must say nothing of others.
+ * The asker's own car or present guest comes first: being told so costs no request, so it must say
+ * nothing of the neighbours.
  */
 export const findKeeper = (tx, { associationId, askerId, plate }) =>
   tx.row(
@@ -74,6 +75,7 @@ export const findKeeper = (tx, { associationId, askerId, plate }) =>
        where p.association_id = $2 and p.plate = $3
          and p.starts_at < least(${PASS_END}, ${NOW} + interval '1 hour')
          and ${PASS_END} > ${NOW} - interval '3 days'
+         and (p.membership_id <> $4 or ${PASS_END} > ${NOW})
      ) car
      join memberships m on m.id = car.membership_id and m.live
      join users u on u.id = m.user_id
