@@ -17,7 +17,7 @@ const columnsIn = (t) => [
   { label: t('columns.guest'), flex: 4, render: (pass) => <GuestAndPlate pass={pass} /> },
   {
     label: t('host'),
-    flex: 4,
+    flex: 4.5,
     render: ({ issuer }) => (
       <View>
         <Text>{issuer.name ?? t('formerMember')}</Text>
