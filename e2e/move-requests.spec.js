@@ -20,8 +20,8 @@ test('a blocked resident gets "On my way", and only the admin sees who is who', 
   await askFor(asker, 'b 123 abc');
   await expect(asker.getByText('Waiting for an answer')).toBeVisible();
 
-  await owner.getByRole('link', { name: 'Answer your neighbour' }).click();
-  await expect(owner.getByText('Your car is blocking a neighbour')).toBeVisible();
+  await owner.getByRole('link', { name: 'A car is blocking me' }).click();
+  await expect(owner.getByRole('main').getByText('Your car is blocking a neighbour')).toBeVisible();
   await expectAccessible(owner);
   await owner.getByRole('button', { name: 'On my way' }).click();
   await expect(asker.getByRole('main').getByText('The driver is on the way')).toBeVisible();

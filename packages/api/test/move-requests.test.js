@@ -215,3 +215,13 @@ test("a request is on the owner's Home until it is answered", async () => {
   await bodyOf(answer(owner, { id }));
   assert.equal(await onHomeOf(owner), null);
 });
+
+test('deleting an account deletes the requests that it sent and received', async () => {
+  const { admin, asker, owner } = await newYard();
+  await Promise.all([asked(asker), asked(owner, 'CJ11AAA'), asked(asker, 'CJ22BBB')]);
+  await bodyOf(owner.delete('/me'));
+  assert.deepEqual(
+    (await requestsOf(admin, '?scope=all')).map(({ plate }) => plate),
+    ['CJ22BBB'],
+  );
+});

@@ -204,3 +204,15 @@ test("open passes are counted on Home, and revoked when the issuer's membership 
     ['revoked', 'revoked', 'revoked', 'expired'],
   );
 });
+
+test("deleting an account takes the guests' names and plates off its passes at once", async () => {
+  const [host, neighbour] = await Promise.all([newResident(admin), newResident(admin)]);
+  const passes = await Promise.all([issued(host), issued(neighbour)]);
+  await bodyOf(host.delete('/me'));
+  const [gone, kept] = await Promise.all(passes.map(reread));
+  assert.deepEqual(
+    [gone.status, gone.guestName, gone.plate, gone.issuer.name],
+    ['revoked', null, null, null],
+  );
+  assert.equal(kept.guestName, 'Dan');
+});
