@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { FAULTS } from '../../dev/loopback/behaviour.js';
 import { createCaller, outcomeOf } from '../../packages/api/test/support/client.js';
 import { columnOf } from '../audit.js';

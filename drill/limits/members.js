@@ -1,7 +1,7 @@
 import * as limits from '@ograda/shared/limits';
 import { postHugeFile } from '../../packages/api/test/support/huge-file.js';
 import { requestPass } from '../../packages/api/test/support/passes.js';
-import { SAMPLE_PDF, samplePicture } from '../../packages/api/test/support/samples.js';
+import { samplePicture } from '../../packages/api/test/support/samples.js';
 import { postTicket } from '../../packages/api/test/support/tickets.js';
 import { PHOTO } from '../load.js';
 
