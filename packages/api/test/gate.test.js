@@ -68,8 +68,9 @@ test('Try again starts the 24 hours afresh', async () => {
 test('through an outage answers stand and the 24 hours run; then the gate catches up', async () => {
   const ana = await ownerOfRecognised('B10OLD');
   const gone = await bodyOf(postPlate(ana, 'B10DEL'));
-  await letGateLearn();
+  await letPass(HOUR);
   const answered = (await readPlates(ana)).at(-1);
+  assert.equal(answered.gateCheckedAt, (await ana.read(gatePath(ana))).answeredAt);
 
   gate.answerAll('down');
   await ana.delete(`/plates/${gone.id}`);

@@ -78,6 +78,21 @@ test('a plate that the barrier refuses is not recognised, and Try again asks the
   assert.deepEqual([await labelsOf(ana), await tasksOf(admin)], [{ B10REF: 'checking' }, 1]);
 });
 
+test('a ticked plate that is checked again needs a new tick, and still has to be taken off', async () => {
+  const { admin, ana } = await manualSite();
+  const { id } = await addAndWait(ana, 'B15AGN');
+  await tick(admin, 'B15AGN');
+  const { items } = await admin.read(`/memberships/${ana.membershipId}/history`);
+  assert.equal(items[0].text, 'B 15 AGN entered at the gate');
+
+  await ana.post(`/plates/${id}/retry`);
+  await runJobs();
+  assert.deepEqual(await gateList(admin, 'to_add'), ['B15AGN']);
+  await ana.delete(`/plates/${id}`);
+  await runJobs();
+  assert.deepEqual(await gateList(admin, 'to_remove'), ['B15AGN']);
+});
+
 test('a plate deleted before its tick is withdrawn, and a late tick lists it to be taken off', async () => {
   const { admin, ana } = await manualSite();
   const { id } = await addAndWait(ana, 'B20LAT');

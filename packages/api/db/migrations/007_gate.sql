@@ -43,5 +43,7 @@ create table manual_gate_plates (
   association_id uuid not null references associations,
   number text collate "C" not null,
   state text not null check (state in ('pending', 'present', 'rejected')),
+  -- Stays true while the admins are asked again about a plate that they have entered.
+  entered boolean not null default false,
   primary key (association_id, number)
 );

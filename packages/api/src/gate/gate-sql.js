@@ -4,6 +4,12 @@ import { NOW } from '../lib/clock.js';
 export const manualGateSql = (associationId) =>
   `exists (select from gate_sites site where site.association_id = ${associationId} and site.manual)`;
 
+/** When a row of `gate_plates` last had its label confirmed. Each list from the gate does that. */
+export const gateCheckedAtSql = (label) => `
+  case when ${label}.gate_checked_at is not null then greatest(${label}.gate_checked_at, (
+    select site.answered_at from gate_sites site where site.association_id = ${label}.association_id
+  )) end`;
+
 /** When the plate of a row of `passes` has to be at the gate. */
 export const passNeededFromSql = (pass) => `(${pass}.starts_at - interval '5 minutes')`;
 

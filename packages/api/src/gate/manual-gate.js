@@ -8,13 +8,14 @@ export const createManualGate = (db) => ({
       site,
     ]),
 
-  put: (site, plate) =>
+  /** A member's plate that is sent again needs a new tick. A guest's new end does not. */
+  put: (site, plate, { validUntil }) =>
     db.value(
       `insert into manual_gate_plates as held values ($1, $2, 'pending')
        on conflict (association_id, number) do update
-         set state = case held.state when 'present' then 'present' else 'pending' end
+         set state = case when held.entered and $3 then 'present' else 'pending' end
        returning state`,
-      [site, plate],
+      [site, plate, Boolean(validUntil)],
     ),
 
   /** A plate that was entered stays 'present' until an admin has taken it off. */
@@ -22,9 +23,9 @@ export const createManualGate = (db) => ({
     db.value(
       `with withdrawn as (
          delete from manual_gate_plates
-         where association_id = $1 and number = $2 and state <> 'present')
-       select state from manual_gate_plates
-       where association_id = $1 and number = $2 and state = 'present'`,
+         where association_id = $1 and number = $2 and not entered)
+       update manual_gate_plates set state = 'present'
+       where association_id = $1 and number = $2 and entered returning state`,
       [site, plate],
     ),
 });
@@ -33,8 +34,9 @@ export const createManualGate = (db) => ({
 export const saveManualState = (tx, associationId, number, state) =>
   state
     ? tx.run(
-        `insert into manual_gate_plates values ($1, $2, $3)
-         on conflict (association_id, number) do update set state = excluded.state`,
+        `insert into manual_gate_plates values ($1, $2, $3, $3 = 'present')
+         on conflict (association_id, number) do update
+           set state = excluded.state, entered = excluded.entered`,
         [associationId, number, state],
       )
     : tx.run('delete from manual_gate_plates where association_id = $1 and number = $2', [

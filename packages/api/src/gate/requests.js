@@ -1,7 +1,7 @@
 import { recordHistory } from '../history/queries.js';
 import { Refusal } from '../lib/refusal.js';
 import { saveManualState } from './manual-gate.js';
-import { saveAnswer, saveAsChecking, saveTakeOver } from './queries.js';
+import { listHolders, saveAnswer, saveAsChecking, saveTakeOver } from './queries.js';
 import { wakeSite } from './sites.js';
 
 // Each wakes the site first: like the worker, it then locks the site before any of its plates.
@@ -22,7 +22,13 @@ export async function answerByHand(tx, associationId, number, answer) {
   const { manual } = await wakeSite(tx, associationId);
   if (!manual) throw new Refusal('not_allowed');
   await saveTick(tx, associationId, number, answer === 'recognised' ? 'present' : 'rejected');
-  await recordHistory(tx, { associationId, action: `gate_${answer}`, details: { number } });
+
+  // A guest's plate is forgotten after a time, so only a member's goes into the history.
+  const holders = await listHolders(tx, associationId, [number]);
+  const membershipId = holders.find(({ entity }) => entity === 'plate')?.membershipId;
+  if (!membershipId) return;
+  const action = `gate_${answer}`;
+  await recordHistory(tx, { associationId, membershipId, action, details: { number } });
 }
 
 /**
@@ -31,7 +37,8 @@ export async function answerByHand(tx, associationId, number, answer) {
  */
 export async function takeOffGate(tx, associationId, number) {
   const { manual } = await wakeSite(tx, associationId);
-  if (manual) await saveTick(tx, associationId, number, null);
-  else if (!(await saveTakeOver(tx, associationId, number))) throw new Refusal('not_found');
+  if (manual) return saveTick(tx, associationId, number, null);
+
+  if (!(await saveTakeOver(tx, associationId, number))) throw new Refusal('not_found');
   await recordHistory(tx, { associationId, action: 'gate_removed', details: { number } });
 }

@@ -9,6 +9,6 @@ export const plateAnswer = z.strictObject({
   gateCheckedAt: z.iso
     .datetime()
     .nullable()
-    .describe('When it got its answer; null while checking'),
+    .describe('When the gate last answered; null while checking'),
   createdAt: z.iso.datetime(),
 });

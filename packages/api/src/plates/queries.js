@@ -1,3 +1,4 @@
+import { gateCheckedAtSql } from '../gate/gate-sql.js';
 import { NOW } from '../lib/clock.js';
 import { jsonPageOf } from '../lib/paging.js';
 
@@ -5,7 +6,7 @@ const PLATES = 'plates p left join gate_plates g using (association_id, number)'
 
 const PLATE_JSON = `json_build_object(
   'id', p.id, 'membershipId', p.membership_id, 'number', p.number,
-  'gateState', coalesce(g.gate_state, 'checking'), 'gateCheckedAt', iso(g.gate_checked_at),
+  'gateState', coalesce(g.gate_state, 'checking'), 'gateCheckedAt', iso(${gateCheckedAtSql('g')}),
   'createdAt', iso(p.created_at))`;
 
 export const readPlate = (db, id) =>
