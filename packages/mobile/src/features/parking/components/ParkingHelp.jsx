@@ -1,19 +1,19 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Fence from 'lucide-react-native/icons/fence';
 import { useTranslation } from 'react-i18next';
-import { CallButton, Row, RowGroup, Section } from '../../../components/ui';
+import { Row, RowGroup, Section } from '../../../components/ui';
 
-export function ParkingHelp({ phone }) {
+export function ParkingHelp({ call }) {
   const { t } = useTranslation('parking');
   return (
     <Section label={t('help.label')}>
       <RowGroup>
-        {phone && (
+        {call && (
           <Row
             icon={Fence}
             title={t('help.closed')}
             detail={t('help.closedDetail')}
-            trailing={<CallButton phone={phone} aria-label={t('access.callAdmin')} />}
+            trailing={call}
           />
         )}
         <Row

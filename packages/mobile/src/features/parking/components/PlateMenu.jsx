@@ -28,7 +28,7 @@ export function PlateMenu({ plate: { id, number, gateState }, isOwn, onClose }) 
 
   const context = association.manualGate ? 'manual' : undefined;
   return (
-    <Sheet title={plate} text={t(`meaning.${gateState}`, { context })} onClose={onClose}>
+    <Sheet title={plate} text={isOwn && t(`meaning.${gateState}`, { context })} onClose={onClose}>
       <RowGroup>
         {isOwn && (
           <Row

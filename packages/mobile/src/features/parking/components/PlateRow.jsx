@@ -30,7 +30,9 @@ export function PlateRow({ plate, isOwn }) {
       </View>
       <View aria-live="polite" className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1.5">
         <GateLabel state={gateState} />
-        {gateCheckedAt && <Text variant="detail">{formatMoment(gateCheckedAt)}</Text>}
+        {gateCheckedAt && (
+          <Text variant="detail">{t('checked', { when: formatMoment(gateCheckedAt) })}</Text>
+        )}
       </View>
       {gateState === 'not_recognised' && (
         <ButtonRow>
