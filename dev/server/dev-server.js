@@ -9,10 +9,14 @@ import { createDatabase, databaseNameIn, localDatabaseUrl } from './local-databa
 import { openServicesWithStandIns } from './services.js';
 import { findTestLogins } from './test-logins.js';
 
+/** Where a database's files and its gate's memory are kept. */
+export const dataFolderOf = (database) =>
+  join(import.meta.dirname, '../.data', `db-${encodeURIComponent(database)}`);
+
 /** The API and its jobs in one process, with a stand-in for every outside service. */
-export async function startDevServer(env, { onMail } = {}) {
+export async function startDevServer(env, { onMail, onDemoStart } = {}) {
   const database = databaseNameIn(env.DATABASE_URL ?? '') || 'ograda_dev';
-  const folder = join(import.meta.dirname, '../.data', `db-${encodeURIComponent(database)}`);
+  const folder = dataFolderOf(database);
   if (await createDatabase(database)) await rm(folder, { recursive: true, force: true });
 
   const settings = {
@@ -25,7 +29,7 @@ export async function startDevServer(env, { onMail } = {}) {
   const services = await openServicesWithStandIns(settings, { onMail, gateMemory });
   const { config, db, gate } = services;
   const saveGateMemory = keepGateMemory(folder, gate.memory);
-  if (env.DEMO !== 'off') await fillWithDemoData(services);
+  if (env.DEMO !== 'off') await fillWithDemoData(services, onDemoStart);
   const logins = await findTestLogins(db);
 
   const jobs = await createJobRunner(services);
@@ -39,7 +43,7 @@ export async function startDevServer(env, { onMail } = {}) {
     await Promise.all([jobs.stop(), app.close()]);
     await Promise.all([saveGateMemory(), db.close()]);
   }
-  return { url, folder, services, jobs, logins, close };
+  return { url, services, jobs, logins, close };
 }
 
 /** The API lets in one origin, but a browser may call this machine localhost or 127.0.0.1. */

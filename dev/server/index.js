@@ -22,7 +22,7 @@ async function run() {
 
   const server = await startDevServer(
     { PUBLIC_URL: appUrl, ...process.env, PORT: `${port}`, ...(phone && { HOST: '0.0.0.0' }) },
-    { onMail: printSignInCode },
+    { onMail: printSignInCode, onDemoStart: () => console.log('Making the demo data, this once…') },
   );
   printWelcome({ apiUrl, appUrl, logins: server.logins });
 

@@ -10,7 +10,7 @@ import { WEB_BUNDLE } from './build-web.js';
  */
 export async function startWebServer({ port, apiUrl }) {
   const caddyfile = await readFile(new URL('../../deploy/Caddyfile', import.meta.url), 'utf8');
-  const [, policy] = caddyfile.match(/Content-Security-Policy "(.+)"/);
+  const [, policy] = caddyfile.replace(/\{\$\w+\}/g, '').match(/Content-Security-Policy "(.+)"/);
 
   const server = Fastify({ forceCloseConnections: true });
   server.addHook('onRequest', async (request, reply) => {

@@ -26,7 +26,7 @@ const STORIES = [
  * Fills an empty database with a year in the life of two complexes. It all goes through the API's
  * own routes and jobs, so it cannot disagree with the rules.
  */
-export async function fillWithDemoData(services) {
+export async function fillWithDemoData(services, onStart) {
   const { db, gate } = services;
   // This table exists only from the first demo row to the last, so a start that was cut short shows.
   if (await db.value("select to_regclass('demo_data_unfinished')")) {
@@ -34,7 +34,7 @@ export async function fillWithDemoData(services) {
   }
   if (await db.value('select exists (select from users)')) return;
 
-  console.log('Making the demo data, this once…');
+  onStart?.();
   await db.run('create table if not exists demo_data_unfinished ()');
   gate.answerAll('recognised');
   await playOut({
