@@ -70,6 +70,7 @@ services:
         EXPO_PUBLIC_SENTRY_DSN: ${EXPO_PUBLIC_SENTRY_DSN:-}
     environment:
       PUBLIC_URL: ${PUBLIC_URL:?Set it in .env}
+      SENTRY_ORIGIN: ${SENTRY_ORIGIN:-}
       APPLE_TEAM_ID: ${APPLE_TEAM_ID:-}
       APPLE_BUNDLE_ID: ${APPLE_BUNDLE_ID:-ro.ograda.app}
       PLAY_PACKAGE_NAME: ${PLAY_PACKAGE_NAME:-ro.ograda.app}
