@@ -76,6 +76,13 @@ test('a gateway that breaks may have charged, so the payment is left pending', a
   expect(pathname()).toBe(`/payments/${writes[0].body.id}`);
 });
 
+test('a resident with a pending transfer is warned, and is led to it in place of a second', async () => {
+  await openPay(aGateway(), { quote: { pendingTransferId: 'payment-1' } });
+  expect(screen.getByText(/no need to pay again/)).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('radio', { name: /Bank transfer/ }));
+  expect(screen.getByRole('link', { name: 'See that transfer' })).toBeOnTheScreen();
+});
+
 test('paying is blocked offline', async () => {
   await openPay(aGateway());
   await act(async () => onlineManager.setOnline(false));

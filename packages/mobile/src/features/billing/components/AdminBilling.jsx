@@ -106,7 +106,7 @@ export function AdminBilling() {
     <Screen
       wide
       scroll={false}
-      back={!isWide && '/admin'}
+      back="/admin"
       label={t('places.admin')}
       title={t('places.billing')}
       actions={

@@ -74,6 +74,9 @@ export function Checkout({ title, back, payer, renderAbove, renderBelow }) {
         {(terms) => (
           <>
             <QuoteSummary quote={terms} />
+            {terms.pendingTransferId && method !== 'transfer' && (
+              <Notice tone="waiting" text={t('pay.transferWaits')} />
+            )}
             {renderAbove?.(terms)}
             <MonthsChoice value={months} onChange={setMonths} />
             {method && (
