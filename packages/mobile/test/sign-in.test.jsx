@@ -11,15 +11,18 @@ jest.mock('expo-apple-authentication', () => ({
 
 const SESSION = { token: 'new-token', user: USER };
 
+function askForCode() {
+  fireEvent.changeText(screen.getByLabelText('E-mail address'), ' Ioana@Example.com ');
+  fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  return screen.findAllByLabelText('6-digit code');
+}
+
 test('a code that the phone fills in signs in, and the link that started the app opens', async () => {
   const app = await openApp('/settings', {
     user: null,
     answers: { 'POST /auth/code': null, 'POST /auth/verify': SESSION },
   });
-  fireEvent.changeText(screen.getByLabelText('E-mail address'), ' Ioana@Example.com ');
-  fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
-
-  const [box] = await screen.findAllByLabelText('6-digit code');
+  const [box] = await askForCode();
   fireEvent(box, 'change', { nativeEvent: { text: '481516' } });
   fireEvent.changeText(box, '481516');
 
@@ -28,6 +31,13 @@ test('a code that the phone fills in signs in, and the link that started the app
     { body: { email: 'ioana@example.com', code: '481516' } },
   ]);
   expect(JSON.parse(await getItemAsync('ograda.session'))).toEqual(SESSION);
+});
+
+test('digits typed faster than the focus moves still get a box each', async () => {
+  await openApp('/', { user: null, answers: { 'POST /auth/code': null } });
+  fireEvent.changeText((await askForCode())[0], '481');
+  const boxes = screen.getAllByLabelText('6-digit code');
+  expect(boxes.map(({ props }) => props.value)).toEqual(['4', '8', '1', '', '', '']);
 });
 
 test('a keychain that cannot be read leads to Sign in', async () => {

@@ -20,16 +20,12 @@ export function forgetFile(uri) {
 /** React Native's FormData reads the file from its address. */
 export const asFormPart = async ({ uri, name, type }) => ({ uri, name, type });
 
-/** Opens bytes in the share sheet as a file. With `cache: false` it is deleted straight after. */
-export async function handOverFile(bytes, { name, type, cache = true }) {
+/** Opens bytes in the share sheet as a file. */
+export async function handOverFile(bytes, { name, type }) {
   const file = new File(outbox(), name);
   file.create({ intermediates: true, overwrite: true });
-  try {
-    file.write(bytes);
-    await shareAsync(file.uri, { mimeType: type, dialogTitle: name });
-  } finally {
-    if (!cache) file.delete();
-  }
+  file.write(bytes);
+  await shareAsync(file.uri, { mimeType: type, dialogTitle: name });
 }
 
 export async function handOverPage(source, name) {

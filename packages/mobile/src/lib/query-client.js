@@ -4,6 +4,7 @@ import { isTemporary } from './errors';
 import { onSessionEnd } from './session';
 import { toastError } from './toast';
 
+const KEPT_PAGES = 4;
 const GATHER_MS = 20;
 const LONGEST_WAIT_MS = 2000;
 
@@ -24,6 +25,23 @@ export const queryClient = new QueryClient({
 });
 
 onSessionEnd(() => queryClient.clear());
+
+/** Any answer as it is, but a long list without its far end. */
+export function withoutFarPages(data) {
+  if (!(data?.pageParams?.length > KEPT_PAGES)) return data;
+  return {
+    pages: data.pages.slice(0, KEPT_PAGES),
+    pageParams: data.pageParams.slice(0, KEPT_PAGES),
+  };
+}
+
+// A list is refetched page by page, so one that has been left starts short again.
+queryClient.getQueryCache().subscribe(({ type, query }) => {
+  if (type !== 'observerRemoved' || query.getObserversCount() > 0) return;
+  const data = queryClient.getQueryData(query.queryKey);
+  const kept = withoutFarPages(data);
+  if (kept !== data) queryClient.setQueryData(query.queryKey, kept);
+});
 
 export function watchForeground() {
   const watch = AppState.addEventListener('change', (state) =>

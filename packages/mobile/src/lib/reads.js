@@ -23,7 +23,8 @@ export function usePagedRead(
 ) {
   return useInfiniteQuery({
     queryKey: [path, params, 'pages'],
-    queryFn: ({ pageParam }) => api.get(path, { params: { ...params, cursor: pageParam } }),
+    queryFn: ({ pageParam, signal }) =>
+      api.get(path, { params: { ...params, cursor: pageParam }, signal }),
     initialPageParam: null,
     getNextPageParam: (page) => page.next,
     select: joinPages,

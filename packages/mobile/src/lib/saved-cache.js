@@ -2,21 +2,18 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import Constants from 'expo-constants';
 import { isWithheld } from './errors';
+import { withoutFarPages } from './query-client';
 import { currentSession, onSessionEnd } from './session';
 
 const KEY = 'ograda.cache';
 // Android reads no row over 2 MB, and a Cyrillic letter takes two bytes.
 const MAX_CHARACTERS = 900_000;
-const MAX_PAGES = 4;
 
 onSessionEnd(() => AsyncStorage.removeItem(KEY));
 
 /** A query's last good answer, without the failures since and the far end of a long list. */
 function lastAnswer({ state, ...query }) {
-  const { pages, pageParams } = state.data ?? {};
-  const data = pageParams
-    ? { pages: pages.slice(0, MAX_PAGES), pageParams: pageParams.slice(0, MAX_PAGES) }
-    : state.data;
+  const data = withoutFarPages(state.data);
   return {
     ...query,
     state: { ...state, data, status: 'success', error: null, fetchFailureReason: null },

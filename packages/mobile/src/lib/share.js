@@ -22,13 +22,13 @@ export async function shareMessage(message) {
 }
 
 /** Opens a file of the API in the share sheet; a browser downloads it. */
-export async function shareApiFile(path, { name, type, params, cache }) {
+export async function shareApiFile(path, { name, type, params }) {
   const body = await api.get(path, {
     params,
     responseType: 'arraybuffer',
     timeout: FILE_TIMEOUT_MS,
   });
-  await handOverFile(new Uint8Array(body), { name: asFileName(name), type, cache });
+  await handOverFile(new Uint8Array(body), { name: asFileName(name), type });
 }
 
 /** Opens an `html` template as an A4 PDF in the share sheet; a browser prints it. */

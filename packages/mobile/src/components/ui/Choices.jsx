@@ -73,12 +73,3 @@ export function SwitchRow({ value, onChange, ...row }) {
     />
   );
 }
-
-export function SwitchField({ form, name, label, hint }) {
-  const { field } = useController({ control: form.control, name });
-  return (
-    <RowGroup>
-      <SwitchRow title={label} detail={hint} value={field.value} onChange={field.onChange} />
-    </RowGroup>
-  );
-}

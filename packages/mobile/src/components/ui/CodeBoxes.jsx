@@ -22,6 +22,7 @@ const BOX = {
 export function CodeBoxes({ label, length, invalid, onChange, ...props }) {
   const colors = useColors();
   const boxes = useRef(null);
+  const typed = useRef('');
 
   // The library keeps what it is given in one box, and drops it if it holds a space.
   function spread({ nativeEvent: { text } }) {
@@ -29,6 +30,17 @@ export function CodeBoxes({ label, length, invalid, onChange, ...props }) {
     if (characters.length >= length) {
       queueMicrotask(() => boxes.current?.setValue(characters.slice(-length)));
     }
+  }
+
+  function change(text) {
+    typed.current = text;
+    if (text.length <= length) onChange(text);
+  }
+
+  // Fast typing can put a second character in a box before the focus has moved on.
+  function pushOn(inBox) {
+    if (inBox.length > 1 && inBox.length < length)
+      boxes.current.setValue(typed.current.slice(0, length));
   }
 
   return (
@@ -41,7 +53,8 @@ export function CodeBoxes({ label, length, invalid, onChange, ...props }) {
       aria-invalid={invalid}
       maxFontSizeMultiplier={1.4}
       onChange={spread}
-      handleTextChange={(text) => text.length <= length && onChange(text)}
+      handleTextChange={change}
+      handleCellTextChange={pushOn}
       tintColor={colors.accent}
       offTintColor={invalid ? colors.problem : colors.edge}
       containerStyle={{ gap: 8 }}

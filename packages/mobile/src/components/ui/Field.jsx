@@ -43,7 +43,14 @@ export function FieldFrame({ label, hint, error, noteId, className = '', childre
       ) : null}
       {children}
       {error && (
-        <Text id={noteId} role="alert" variant="strong" tone="problem" className="px-1">
+        <Text
+          id={noteId}
+          role="alert"
+          aria-live="polite"
+          variant="strong"
+          tone="problem"
+          className="px-1"
+        >
           {explainField(error.message)}
         </Text>
       )}

@@ -1,24 +1,28 @@
-import { useContext, useId } from 'react';
+import { memo, useContext, useDeferredValue, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, View } from 'react-native';
 import { useColors, useIsWide } from '../../theme';
 import { Button } from './Button';
 import { Hairline } from './Card';
 import { GUTTER, ListEndSpace } from './Screen';
-import { hasAnswer, QueryView } from './States';
+import { hasAnswer, QueryView, Skeleton } from './States';
 import { Surface } from './surface';
 import { TableHead, TableRow } from './Table';
 import { useRefreshControl } from './use-refresh';
 
+const NO_ROWS = [];
+
 /** One row's slice of the card that the rows make together. */
-function Slice({ first, last, children }) {
+const Slice = memo(function Slice({ first, last, item, renderRow, ...table }) {
   return (
     <View className={`bg-card ${first ? 'rounded-t-card' : ''} ${last ? 'rounded-b-card' : ''}`}>
       {!first && <Hairline />}
-      <Surface value="card">{children}</Surface>
+      <Surface value="card">
+        {table.columns ? <TableRow item={item} {...table} /> : renderRow(item)}
+      </Surface>
     </View>
   );
-}
+});
 
 function NextPage({ query }) {
   const { t } = useTranslation();
@@ -32,7 +36,8 @@ function NextPage({ query }) {
 
 /**
  * A `usePagedRead` as rows in a card, virtualised and loading on scroll, with all its states.
- * It is the child of a `<Screen scroll={false}>`.
+ * It is the child of a `<Screen scroll={false}>`. A long list keeps `renderRow` and `columns`
+ * the same between renders, so that a new page draws only its own rows.
  *
  * @param {object} props
  * @param {(item: object) => React.ReactNode} props.renderRow Usually a `Row`.
@@ -56,25 +61,22 @@ export function PagedList({
   const endSpace = useContext(ListEndSpace);
   const refreshControl = useRefreshControl();
   const isTable = useIsWide() && Boolean(columns);
-  const rows = items ?? (hasAnswer(query) ? query.data.items : []);
+  const latest = items ?? (hasAnswer(query) ? query.data.items : NO_ROWS);
+  // New rows are drawn in slices of time, between which typing and scrolling go on.
+  const rows = useDeferredValue(latest);
   const hasHead = isTable && rows.length > 0;
   const tableId = useId();
   const rowId = (index) => tableId + index;
 
   const renderItem = ({ item, index }) => (
-    <Slice first={index === 0 && !hasHead} last={index === rows.length - 1}>
-      {isTable ? (
-        <TableRow
-          id={rowId(index)}
-          item={item}
-          columns={columns}
-          href={rowHref?.(item)}
-          onPress={onRowPress}
-        />
-      ) : (
-        renderRow(item)
-      )}
-    </Slice>
+    <Slice
+      item={item}
+      first={index === 0 && !hasHead}
+      last={index === rows.length - 1}
+      {...(isTable
+        ? { columns, id: rowId(index), href: rowHref?.(item), onPress: onRowPress }
+        : { renderRow })}
+    />
   );
 
   function loadMore() {
@@ -83,11 +85,12 @@ export function PagedList({
 
   return (
     <FlatList
+      strictMode
       data={rows}
       renderItem={renderItem}
       initialNumToRender={12}
       maxToRenderPerBatch={4}
-      windowSize={7}
+      windowSize={5}
       onEndReached={loadMore}
       onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"
@@ -102,7 +105,7 @@ export function PagedList({
       }
       ListEmptyComponent={
         <View>
-          <QueryView query={query}>{() => empty}</QueryView>
+          <QueryView query={query}>{() => (latest.length > 0 ? <Skeleton /> : empty)}</QueryView>
         </View>
       }
       ListFooterComponent={

@@ -4,7 +4,7 @@ export { Brand } from './Brand';
 export { Button, ButtonRow, CallButton, IconButton } from './Button';
 export { Card, RowGroup, Section } from './Card';
 export { Chips } from './Chips';
-export { ChoiceField, Choices, SwitchField, SwitchRow } from './Choices';
+export { ChoiceField, Choices, SwitchRow } from './Choices';
 export { CodeBoxes } from './CodeBoxes';
 export { askToConfirm } from './Confirmation';
 export { FieldFrame, Input, PlateField, TextField } from './Field';

@@ -6,8 +6,9 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Button, Card, Icon, IconCircle, Plate, Row, RowGroup, Text } from '../../../components/ui';
+import { useIsCramped } from '../../../components/use-cramped';
 import { formatDaysAgo, joinFacts } from '../../../lib/format';
 import { toastDone } from '../../../lib/toast';
 import { usePromiseToMove } from '../../move-requests/api';
@@ -17,7 +18,7 @@ const ICONS = { parking: CarFront, guests: Users, tickets: MessageCircle, docume
 
 export function ResidentCards({ membership }) {
   const { t } = useTranslation('home');
-  const basis = useWindowDimensions().fontScale > 1.3 ? 'basis-full' : 'basis-2/5';
+  const basis = useIsCramped(300) ? 'basis-full' : 'basis-2/5';
 
   return (
     <View className="flex-row flex-wrap gap-3">
