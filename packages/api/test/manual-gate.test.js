@@ -14,7 +14,8 @@ import {
 
 const api = await startApi();
 const { gate, mailer, newAdmin, newResident, runJobs } = api;
-const { heldFor, issuePass, letGateLearn, letPass, letRoutineVisitCome } = parkingSteps(api);
+const { askGate, enterAtConsole, heldFor, issuePass, letGateLearn, letPass, letRoutineVisitCome } =
+  parkingSteps(api);
 
 async function manualSite() {
   const admin = await newAdmin();
@@ -149,6 +150,24 @@ test('once the barrier is connected it gets every plate, and ticks are refused',
   assert.deepEqual([heldFor(admin), await labelsOf(ana)], [['B50CON'], { B50CON: 'recognised' }]);
   assert.equal(outcomeOf(await tick(admin, 'B50CON', 'not_recognised')), '403 not_allowed');
   assert.equal(outcomeOf(await admin.delete(`${gatePath(admin)}/plates/B50CON`)), '404 not_found');
+});
+
+test('a barrier that is disconnected for a day keeps its plates, and catches up afterwards', async () => {
+  const admin = await newAdmin();
+  await enterAtConsole(admin, 'B112SMU');
+  await postPlate(admin, 'B55KEP');
+  const { id } = await addAndWait(admin, 'B55DEL');
+  await letGateLearn();
+
+  gate.setConnected(admin.associationId, false);
+  await admin.delete(`/plates/${id}`);
+  await letPass(DAY);
+  assert.deepEqual(await labelsOf(admin), { B55KEP: 'recognised' });
+  assert.deepEqual([await gateList(admin, 'to_remove'), await tasksOf(admin)], [['B55DEL'], 1]);
+
+  gate.setConnected(admin.associationId, true);
+  await askGate(admin);
+  assert.deepEqual(heldFor(admin), ['B112SMU', 'B55KEP']);
 });
 
 test('only a plate that was asked for can be ticked, and the list pages by number', async () => {

@@ -1,7 +1,7 @@
 import { gateEntryField } from '@ograda/shared/gate';
 import pLimit from 'p-limit';
 import { SECOND } from '../lib/clock.js';
-import { createManualGate } from './manual-gate.js';
+import { createManualGate, startManualGate } from './manual-gate.js';
 
 const CALLS_AT_ONCE = 8;
 // With the adapter's time-outs for the list and the last call, a visit ends well within its lease.
@@ -27,6 +27,7 @@ export async function reachBarrier({ db, gate, log }, site) {
     if (!site.silentSince) log.warn({ err, associationId }, 'gate gave no list');
     if (!site.manual) return { barrier: gate, manual: false, readHeld: () => null };
   }
+  if (!site.manual) await startManualGate(db, associationId);
   const barrier = createManualGate(db);
   return { barrier, manual: true, readHeld: () => barrier.list(associationId).then(statesByPlate) };
 }

@@ -44,5 +44,14 @@ export const saveManualState = (tx, associationId, number, state) =>
         number,
       ]);
 
+/** A barrier that loses its connection still holds what it held. */
+export const startManualGate = (db, associationId) =>
+  db.run(
+    `insert into manual_gate_plates
+     select association_id, number, answer, answer = 'present' from gate_plates
+     where association_id = $1 and answer in ('present', 'rejected') on conflict do nothing`,
+    [associationId],
+  );
+
 export const clearManualGate = (tx, associationId) =>
   tx.run('delete from manual_gate_plates where association_id = $1', [associationId]);

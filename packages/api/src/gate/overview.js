@@ -18,7 +18,7 @@ const LIST_COUNTS = Object.entries(LIST_CONDITIONS)
 export const gateTasksSql = (associationId) => `(
   select count(*) from gate_plates g
   where g.association_id = ${associationId} and ${manualGateSql(associationId)} and ${UNSETTLED}
-    and g.answer in ('pending', 'present'))`;
+    and g.owned and g.answer in ('pending', 'present'))`;
 
 export const readGateOverview = (db, associationId) =>
   db.value(

@@ -88,11 +88,11 @@ export const saveAsChecking = (tx, associationId, number) =>
     [tx.now, associationId, number],
   );
 
-/** Writes nothing, and says so, unless Ograda has asked for the plate. */
+/** Writes nothing, and says so, unless the plate was asked for or is at the gate. */
 export const saveAnswer = (tx, associationId, number, answer) =>
   tx.run(
     `update gate_plates set answer = $3, version = version + 1
-     where association_id = $1 and number = $2 and owned`,
+     where association_id = $1 and number = $2 and (owned or answer is not null)`,
     [associationId, number, answer],
   );
 

@@ -51,8 +51,9 @@ const isLeftBehind = ({ before, after }) =>
 const FOREIGN_NEWS = { still_held: (change) => isLeftBehind(change) && !change.after.owned };
 
 const MANUAL_NEWS = {
+  ...FOREIGN_NEWS,
   to_add: ({ before, after }) => after.answer === 'pending' && before.answer !== 'pending',
-  to_remove: isLeftBehind,
+  to_remove: (change) => isLeftBehind(change) && change.after.owned,
 };
 
 /** One notice for each kind of thing that the admins have to see to, however many plates. */

@@ -12,9 +12,10 @@ import { GateHealth } from './GateHealth';
 export function GateLists({ associationId, gate }) {
   const { t } = useTranslation('gate');
   const { manual, counts } = gate;
-  // Ograda cannot see what else a barrier with no connection holds.
-  const lists = GATE_LISTS.filter((name) => !manual || name !== 'foreign');
-  const [list, setList] = useState(lists.find((name) => counts[name] > 0) ?? lists[0]);
+  const [list, setList] = useState(GATE_LISTS.find((name) => counts[name] > 0) ?? 'to_add');
+  // Ograda knows of other entries in a manual barrier only if it was once connected.
+  const showsForeign = !manual || counts.foreign > 0 || list === 'foreign';
+  const lists = GATE_LISTS.filter((name) => name !== 'foreign' || showsForeign);
   const entries = useGateEntries(associationId, list);
 
   const plate = ({ number }) => <Plate number={number} />;
