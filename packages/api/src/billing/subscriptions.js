@@ -1,3 +1,4 @@
+import { TODAY } from '../lib/clock.js';
 import { NOTICE_DAYS } from './expiry.js';
 import { SUBSCRIPTION_JSON } from './subscription-sql.js';
 import { replayPayments } from './validity.js';
@@ -11,7 +12,8 @@ export const readSubscription = (db, now, membershipId) =>
 
 /**
  * The payments that count for each member: the user's own in this association, under any of their
- * memberships, and the collective ones that name their flat. Members with the same ones share a row.
+ * memberships, and the collective ones that name their flat, for as long as they live there.
+ * Members with the same ones share a row.
  */
 const listCountingPayments = (tx, membershipIds) =>
   tx.rows(
@@ -28,6 +30,7 @@ const listCountingPayments = (tx, membershipIds) =>
          union all
          select payment_id from payment_units
          where association_id = m.association_id and unit_key = any(array[m.flat_key, m.user_id::text])
+           and m.live
        ) as payment_ids
        from memberships m where m.id = any($1) and m.status <> 'pending'
      ) member
@@ -35,21 +38,25 @@ const listCountingPayments = (tx, membershipIds) =>
     [membershipIds],
   );
 
+/** Notices start over with each new end date, but for one that had passed before the member came. */
 const saveSubscriptions = (tx, groups) =>
   tx.run(
     `with replayed as (
        select unnest("membershipIds") as membership_id, "paidBy", "validFrom", "validTo"
-       from jsonb_to_recordset($1)
+       from jsonb_to_recordset($2)
          as replay ("membershipIds" uuid[], "paidBy" text, "validFrom" date, "validTo" date)
      ), unpaid as (
        delete from subscriptions
        where membership_id = any(array(select membership_id from replayed where "validTo" is null))
      )
      insert into subscriptions (membership_id, paid_by, valid_from, valid_to, next_notice_on)
-     select *, "validTo" - ${NOTICE_DAYS[0]} from replayed where "validTo" is not null
+     select *, case when "validTo" >= ${TODAY} then "validTo" - ${NOTICE_DAYS[0]} end
+     from replayed where "validTo" is not null
      on conflict (membership_id) do update set (paid_by, valid_from, valid_to, next_notice_on) =
-       (excluded.paid_by, excluded.valid_from, excluded.valid_to, excluded.next_notice_on)`,
-    [JSON.stringify(groups)],
+       (excluded.paid_by, excluded.valid_from, excluded.valid_to,
+        case excluded.valid_to when subscriptions.valid_to then subscriptions.next_notice_on
+          else excluded.valid_to - ${NOTICE_DAYS[0]} end)`,
+    [tx.now, JSON.stringify(groups)],
   );
 
 /**

@@ -84,3 +84,16 @@ test('under collective billing an admin gets one notice per date, not one per re
   }
   assert.equal((await noticesOf(admin, 'sub_'))[0].refId, admin.associationId);
 });
+
+test('a newcomer hears nothing of paid time that ended before they came', async () => {
+  await admin.patch(`/associations/${admin.associationId}`, { billingMode: 'collective' });
+  await payForAllFlats(admin);
+  clock.set('2027-04-10T08:00:00Z');
+  const justInTime = await newResident(admin, { unitLabel: '1' });
+  assert.deepEqual(await titlesAt('2027-04-10T09:00:00Z', justInTime), ['Parking ends today']);
+
+  clock.set('2027-07-01T08:00:00Z');
+  const newcomer = await newResident(admin, { unitLabel: '1' });
+  await admin.patch(`/memberships/${newcomer.membershipId}`, { unitLabel: 'Ap. 1' });
+  assert.deepEqual(await titlesAt('2027-07-01T09:00:00Z', newcomer), []);
+});
