@@ -4,6 +4,8 @@ create table payments (
   association_id uuid not null references associations,
   -- Null for a collective payment.
   membership_id uuid references memberships,
+  -- The admin who buys a collective payment in a store. It stays theirs if they step down.
+  buyer_id uuid references users,
   unit_count int check (unit_count > 0),
   amount_ron numeric(14, 2) not null check (amount_ron > 0),
   months int not null check (months between 1 and 12),

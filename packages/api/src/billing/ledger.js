@@ -24,14 +24,15 @@ export async function insertPayments(tx, associationId, payments) {
   }));
   const written = await tx.rows(
     `insert into payments (id, association_id, membership_id, unit_count, amount_ron, months, method,
-       reference, iban, created_at, status, settled_at, turn)
+       buyer_id, reference, iban, created_at, status, settled_at, turn)
      select new.id, a.id, "membershipId", "unitCount",
        coalesce("amountRon", a.price_per_month_ron * months),
-       months, method, reference, case when method = 'transfer' then a.iban end, ${NOW},
+       months, method, "buyerId", reference, case when method = 'transfer' then a.iban end, ${NOW},
        case when received then 'succeeded' else 'pending' end,
        case when received then ${NOW} end, case when received then nextval('payment_turns') end
      from associations a, jsonb_to_recordset($3) as new (id uuid, "membershipId" uuid,
-       "unitCount" int, "amountRon" numeric, months int, method text, reference text, received boolean)
+       "unitCount" int, "amountRon" numeric, months int, method text, "buyerId" uuid, reference text,
+       received boolean)
      where a.id = $2
      on conflict (reference) do nothing ${CHANGED}`,
     [tx.now, associationId, JSON.stringify(rows)],
@@ -53,10 +54,10 @@ export const insertPaymentUnits = (tx, associationId, paymentId, units) =>
 export const repeatPayment = (tx, id) =>
   tx.value(
     `with repeated as (
-       insert into payments
-         (id, association_id, membership_id, unit_count, amount_ron, months, method, created_at)
-       select gen_random_uuid(), association_id, membership_id, unit_count, amount_ron, months,
-         method, ${NOW}
+       insert into payments (id, association_id, membership_id, buyer_id, unit_count, amount_ron,
+         months, method, created_at)
+       select gen_random_uuid(), association_id, membership_id, buyer_id, unit_count, amount_ron,
+         months, method, ${NOW}
        from payments where id = $2 returning id
      ), units as (
        insert into payment_units (association_id, payment_id, unit_key, unit_label, place)

@@ -1,3 +1,4 @@
+import { STORE_METHODS } from '@ograda/shared/billing';
 import { lockAssociation } from '../lib/locks.js';
 import { Refusal } from '../lib/refusal.js';
 import { insertPayments, insertPaymentUnits } from './ledger.js';
@@ -37,8 +38,9 @@ export async function placeOrder(tx, stores, order) {
   requirePayable(association, quote, order);
 
   const { amountRon, units } = quote;
+  const buyerId = units && STORE_METHODS.includes(method) ? tx.actorId : null;
   const payments = await insertPayments(tx, associationId, [
-    { id, membershipId, months, method, received, amountRon, unitCount: units?.length },
+    { id, membershipId, buyerId, months, method, received, amountRon, unitCount: units?.length },
   ]);
   if (units) await insertPaymentUnits(tx, associationId, id, units);
   announcePayments(tx, payments);
