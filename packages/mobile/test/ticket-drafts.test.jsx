@@ -5,6 +5,7 @@ import { choosePhotos } from '../src/lib/pickers';
 import { endSession } from '../src/lib/session';
 import SAVED from './fixtures/drafts-v1.json';
 import { act, openApp, pageOf, refusal, screen, settle } from './support/app';
+import { holdRequests } from './support/held-requests';
 import { press, sendForm, TICKETS, ticketsPosted } from './support/tickets';
 
 jest.mock('../src/lib/pickers', () => ({ choosePhotos: jest.fn() }));
@@ -121,6 +122,21 @@ test('a server error offers Retry, and the draft goes again by itself under the 
   const [first, ...later] = ticketsPosted(app);
   expect(later).toEqual([first]);
   expect(await draftKeys()).toEqual([]);
+});
+
+test('photos on a slow connection go out in one try, though the app thinks itself offline', async () => {
+  await openFormWithPhoto();
+  const uploads = holdRequests(({ method, url }) => method === 'post' && url === TICKETS);
+  await sendForm();
+
+  for (let step = 1; step <= 30; step += 1) {
+    act(() => onlineManager.setOnline(step % 3 === 0));
+    await settle(8000);
+    act(() => uploads[0].onUploadProgress({ progress: step / 30 }));
+  }
+  uploads[0].answer({});
+  await settle(3000);
+  expect([uploads.length, await draftKeys()]).toEqual([1, []]);
 });
 
 test('a full phone keeps the form, and no half of a draft', async () => {

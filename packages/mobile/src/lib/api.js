@@ -4,9 +4,6 @@ import { AppError } from './errors';
 import { currentSession, endSession } from './session';
 import { API_URL } from './settings';
 
-/** For a request that carries a file. */
-export const FILE_TIMEOUT_MS = 120_000;
-
 // For an answer whose body says nothing: a proxy's, or one that was asked for as bytes.
 const CODE_OF_STATUS = {
   401: 'signed_out',
@@ -17,7 +14,7 @@ const CODE_OF_STATUS = {
 };
 
 /** The API. A call resolves with the answer's body, or rejects with an `AppError`. */
-export const api = axios.create({ baseURL: API_URL });
+export const api = axios.create({ baseURL: API_URL, timeout: null });
 
 export function bearerHeader() {
   const session = currentSession();
@@ -27,7 +24,7 @@ export function bearerHeader() {
 api.interceptors.request.use((request) => {
   if (!isOnline()) throw new AppError('offline');
   // A write may wait on the mail server or a store.
-  request.timeout ||= request.method === 'get' ? 10_000 : 20_000;
+  request.timeout ??= request.method === 'get' ? 10_000 : 20_000;
   request.headers.set(bearerHeader(), false);
   return request;
 });

@@ -1,9 +1,9 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
-import { api, FILE_TIMEOUT_MS } from './api';
 import { handOverFile, handOverPage } from './device-files';
 import { i18n } from './i18n';
 import { toastDone } from './toast';
+import { transferFile } from './transfers';
 
 const asFileName = (name) => name.replace(/[^\p{L}\p{N}._]+/gu, '-');
 
@@ -23,11 +23,7 @@ export async function shareMessage(message) {
 
 /** Opens a file of the API in the share sheet; a browser downloads it. */
 export async function shareApiFile(path, { name, type, params }) {
-  const body = await api.get(path, {
-    params,
-    responseType: 'arraybuffer',
-    timeout: FILE_TIMEOUT_MS,
-  });
+  const body = await transferFile({ url: path, params, responseType: 'arraybuffer' });
   await handOverFile(new Uint8Array(body), { name: asFileName(name), type });
 }
 

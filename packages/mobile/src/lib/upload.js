@@ -1,5 +1,6 @@
-import { api, bearerHeader, FILE_TIMEOUT_MS } from './api';
+import { bearerHeader } from './api';
 import { asFormPart } from './device-files';
+import { transferFile } from './transfers';
 
 /**
  * POSTs `fields` and then `files` (a picked file, or a list of them, per name) as multipart.
@@ -16,10 +17,5 @@ export async function postMultipart(path, { fields = {}, files, onProgress, sign
     for (const file of [picked].flat()) body.append(name, await asFormPart(file));
   }
 
-  return api.post(path, body, {
-    headers,
-    signal,
-    timeout: FILE_TIMEOUT_MS,
-    onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
-  });
+  return transferFile({ method: 'post', url: path, data: body, headers, signal, onProgress });
 }

@@ -1,14 +1,16 @@
 import { useEffect } from 'react';
 import { useOnline } from '../../../lib/connection';
 import { reportCrash } from '../../../lib/crash-reports';
-import { deliverDraft } from '../drafts/delivery';
+import { deliverDraft, useIsSendingDraft } from '../drafts/delivery';
 import { restoreDrafts, useDrafts } from '../drafts/queue';
 
 const dueAt = (draft) => draft.dueAt ?? 0;
 
 /** Sends the user's drafts one at a time whenever there is a connection, under any screen. */
 export function DraftSender({ userId }) {
-  const online = useOnline();
+  const isSending = useIsSendingDraft();
+  // An upload can itself make a slow connection look dead, so one under way is left to go on.
+  const maySend = useOnline() || isSending;
   const [next] = useDrafts()
     .filter((draft) => !draft.refusal)
     .sort((a, b) => dueAt(a) - dueAt(b));
@@ -18,7 +20,7 @@ export function DraftSender({ userId }) {
   }, [userId]);
 
   useEffect(() => {
-    if (!online || !next) return undefined;
+    if (!maySend || !next) return undefined;
     const attempt = new AbortController();
     const send = () => deliverDraft(next, attempt.signal).catch(reportCrash);
     const timer = setTimeout(send, Math.max(0, dueAt(next) - Date.now()));
@@ -26,7 +28,7 @@ export function DraftSender({ userId }) {
       clearTimeout(timer);
       attempt.abort();
     };
-  }, [online, next]);
+  }, [maySend, next]);
 
   return null;
 }

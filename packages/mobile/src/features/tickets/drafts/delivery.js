@@ -1,4 +1,3 @@
-import { doubtConnection } from '../../../lib/connection';
 import { AppError, isTemporary } from '../../../lib/errors';
 import { i18n } from '../../../lib/i18n';
 import { refreshEntities } from '../../../lib/query-client';
@@ -8,9 +7,9 @@ import { postMultipart } from '../../../lib/upload';
 import { hurryDraft, isOwnDraft, postponeDraft, removeDraft, setDraftRefusal } from './queue';
 import { isDraftStored } from './storage';
 
-const STALL_MS = 5000;
-
 const underWay = createStore(null);
+
+export const useIsSendingDraft = () => useStore(underWay) !== null;
 
 /** How much of a draft has gone out, from 0 to 1, or null while it is not being sent. */
 export function useDraftProgress(draft) {
@@ -21,14 +20,7 @@ export function useDraftProgress(draft) {
 async function upload({ id, associationId, fields, photos }, signal) {
   if (photos.some(({ uri }) => !uri)) throw new AppError('photo_missing');
 
-  // A connection that is up but carries nothing would hold the upload until its long time-out.
-  let stall;
-  function onProgress(progress) {
-    underWay.set({ id, progress });
-    clearTimeout(stall);
-    stall = setTimeout(doubtConnection, STALL_MS);
-  }
-
+  const onProgress = (progress) => underWay.set({ id, progress });
   onProgress(0);
   try {
     await postMultipart(`/associations/${associationId}/tickets`, {
@@ -40,7 +32,6 @@ async function upload({ id, associationId, fields, photos }, signal) {
     // The ticket takes the draft's place in the list with no gap between them.
     await refreshEntities(['ticket']);
   } finally {
-    clearTimeout(stall);
     underWay.set(null);
   }
 }
