@@ -1,8 +1,8 @@
-import { QueryClientProvider } from '@tanstack/react-query';
+import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { renderHook } from '@testing-library/react-native';
 import { queryClient, refreshEntities } from '../src/lib/query-client';
 import { usePagedRead, useRead } from '../src/lib/reads';
-import { answerRequests, settle } from './support/app';
+import { act, answerRequests, settle } from './support/app';
 
 jest.useFakeTimers();
 
@@ -46,4 +46,15 @@ test('a list that was scrolled far is short again at the next visit', async () =
 
   await show(() => usePagedRead('/members'));
   expect(requests).toHaveLength(4);
+});
+
+test("offline, a filter that was never loaded does not show another's rows", async () => {
+  answerRequests({ 'GET /members': { items: [{}], next: null } });
+  const list = await show((filter) => usePagedRead('/members', { params: { filter } }).data);
+  expect(list.result.current.items).toHaveLength(1);
+
+  act(() => onlineManager.setOnline(false));
+  list.rerender('expired');
+  await settle();
+  expect(list.result.current).toBeUndefined();
 });

@@ -1,5 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { api } from './api';
+import { useOnline } from './connection';
 
 /**
  * GET `path`, fetched again whenever one of `entities` changes. Its key is `[path, params]`.
@@ -21,6 +22,7 @@ export function usePagedRead(
   path,
   { params = {}, entities, persist = !params.q, ...options } = {},
 ) {
+  const online = useOnline();
   return useInfiniteQuery({
     queryKey: [path, params, 'pages'],
     queryFn: ({ pageParam, signal }) =>
@@ -28,8 +30,8 @@ export function usePagedRead(
     initialPageParam: null,
     getNextPageParam: (page) => page.next,
     select: joinPages,
-    // Rows stay while a search or filter loads, but never those of another association.
-    placeholderData: (rows, query) => (query?.queryKey[0] === path ? rows : undefined),
+    // Rows stay while a search or filter loads. Offline it does not load, and they would mislead.
+    placeholderData: (rows, query) => (online && query?.queryKey[0] === path ? rows : undefined),
     meta: { entities, persist },
     ...options,
   });

@@ -79,9 +79,8 @@ export function PagedList({
     />
   );
 
-  function loadMore() {
-    if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
-  }
+  // Read while rendering: a query reports changes only to the fields that a render has read.
+  const canLoadMore = query.hasNextPage && !query.isFetching && !query.isError;
 
   return (
     <FlatList
@@ -91,7 +90,7 @@ export function PagedList({
       initialNumToRender={12}
       maxToRenderPerBatch={4}
       windowSize={5}
-      onEndReached={loadMore}
+      onEndReached={canLoadMore ? () => query.fetchNextPage() : undefined}
       onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
