@@ -159,3 +159,20 @@ test('what an admin decides about members is in the history, with who did it', a
   await page.getByRole('link', { name: 'Member removed' }).click();
   await expect(page.getByText('No longer a member')).toBeVisible();
 });
+
+test('a list that was seen before still loads on scroll', async ({ api, open }) => {
+  const admin = await api.newAdmin();
+  const list = `/associations/${admin.associationId}/memberships`;
+  for (let flat = 10; flat <= 60; flat += 1) {
+    await admin.post(list, { name: `Vecin ${flat}`, unitLabel: `Ap. ${flat}` });
+  }
+  const page = await open(admin, '/admin/members');
+  await page.getByRole('searchbox').fill('vecin 10');
+  await expect(memberRows(page)).toHaveText([/Vecin 10/]);
+  await page.getByRole('button', { name: 'Clear' }).click();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 1000);
+    expect(await page.getByText('Vecin 60').count()).toBe(1);
+  }).toPass({ intervals: [100], timeout: 30_000 });
+});
