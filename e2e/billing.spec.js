@@ -98,8 +98,11 @@ test('an admin is asked about a pending transfer, records cash, and reverses it'
   open,
 }) => {
   await recordCash(admin, ana);
-  await startTransfer(ana);
   const page = await open(admin, `/admin/members/${ana.membershipId}`);
+  await press(page, 'Record payment');
+  await startTransfer(ana);
+  await expect(shown(page, 'Is it this transfer?')).toBeVisible();
+  await page.reload();
   await press(page, 'Record payment');
   await press(page, 'No, it is another payment');
   await choose(page, '2');

@@ -90,24 +90,38 @@ test('paying is blocked offline', async () => {
   expect(screen.queryByRole('button', { name: /^Pay/ })).toBeNull();
 });
 
-test('a purchase from an earlier launch is sent at start, and again until the API has it', async () => {
+/** Opens the app with a purchase left from before. Returns what finishes it with the store. */
+async function openWithPurchase(receive) {
   const finish = jest.fn();
-  const purchase = { paymentId: 'payment-1', store: 'play_store', token: 'abc' };
   function onPurchase(deliver) {
-    deliver(purchase).then(finish, () => {});
+    deliver({ paymentId: 'payment-1', store: 'play_store', token: 'abc' }).then(finish, () => {});
     return () => {};
   }
-  const receive = jest.fn(() => PAYMENT).mockReturnValueOnce(refusal(503, 'unavailable'));
   await openApp('/', {
     services: { paymentGateway: { onPurchase } },
     answers: { 'POST /payments/payment-1/store-receipt': receive },
   });
+  return finish;
+}
+
+test('a purchase from an earlier launch is sent at start, and again until the API has it', async () => {
+  const settled = { ...PAYMENT, status: 'succeeded', settledAt: '2031-03-10T10:00:00Z' };
+  const receive = jest.fn(() => settled).mockReturnValueOnce(refusal(503, 'unavailable'));
+  const finish = await openWithPurchase(receive);
   expect(receive.mock.calls[0][0].body).toEqual({ store: 'play_store', token: 'abc' });
   expect(finish).not.toHaveBeenCalled();
 
   await settle(30_000);
   await settle();
   expect(finish).toHaveBeenCalledTimes(1);
+});
+
+test('a purchase whose money the store still waits for is left unfinished', async () => {
+  const receive = jest.fn(() => ({ ...PAYMENT, status: 'pending', settledAt: null }));
+  const finish = await openWithPurchase(receive);
+  await settle();
+  expect(receive).toHaveBeenCalledTimes(1);
+  expect(finish).not.toHaveBeenCalled();
 });
 
 test('the confirmation is a PDF with the day of payment, and keeps a name as text', async () => {

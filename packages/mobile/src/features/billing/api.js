@@ -23,7 +23,9 @@ export const useQuote = ({ associationId, ...params }, options) =>
   useRead(`/associations/${associationId}/quote`, {
     params,
     entities: [...entities, 'association'],
+    // One kept from earlier could offer an amount that is no longer the price.
     persist: false,
+    gcTime: 0,
     placeholderData: keepPreviousData,
     ...options,
   });
@@ -51,8 +53,10 @@ export function useCheckout(options) {
   return useWrite({ send, entities, ...options });
 }
 
+/** Rejects until the purchase has counted, so that the gateway keeps it and brings it again. */
 export async function deliverPurchase({ paymentId, store, token }) {
-  await api.post(`/payments/${paymentId}/store-receipt`, { store, token });
+  const { settledAt } = await api.post(`/payments/${paymentId}/store-receipt`, { store, token });
+  if (!settledAt) throw new Error('The store is still waiting for the money');
   refreshEntities(entities);
 }
 

@@ -73,12 +73,16 @@ function ReceivedMoneyForm({ member, onClose }) {
 
 /** Records money that has arrived. It may be the member's pending transfer, so that is asked first. */
 export function RecordPayment({ member, pendingTransfer, onClose }) {
-  const [transfer, setTransfer] = useState(pendingTransfer);
-  if (!transfer) return <ReceivedMoneyForm member={member} onClose={onClose} />;
+  // Once seen it is kept, so that its confirmation does not turn the question into the form.
+  const [transfer, setTransfer] = useState();
+  const [isOtherMoney, setIsOtherMoney] = useState(false);
+  if (pendingTransfer && !transfer) setTransfer(pendingTransfer);
+
+  if (!transfer || isOtherMoney) return <ReceivedMoneyForm member={member} onClose={onClose} />;
   return (
     <PendingTransferQuestion
       transfer={transfer}
-      onOtherMoney={() => setTransfer(null)}
+      onOtherMoney={() => setIsOtherMoney(true)}
       onClose={onClose}
     />
   );
