@@ -18,7 +18,7 @@ async function run() {
   const port = await portFrom('PORT', 3000);
   const appPort = withApp ? await portFrom('APP_PORT', 8081) : process.env.APP_PORT || 8081;
   const apiUrl = `http://${host}:${port}`;
-  const appUrl = `http://${host}:${appPort}`;
+  const appUrl = `http://${phone ? host : 'localhost'}:${appPort}`;
 
   const server = await startDevServer(
     { PUBLIC_URL: appUrl, ...process.env, PORT: `${port}`, ...(phone && { HOST: '0.0.0.0' }) },

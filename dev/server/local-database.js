@@ -55,5 +55,7 @@ export async function createDatabase(name) {
 }
 
 export async function dropDatabase(name) {
-  await queryOnce('postgres', `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`);
+  const drop = `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`;
+  // Only a superuser may force autovacuum off a database, but it gives way to a plain DROP.
+  await queryOnce('postgres', `${drop} WITH (FORCE)`).catch(() => queryOnce('postgres', drop));
 }
