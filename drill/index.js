@@ -11,11 +11,12 @@ import { kills } from './faults/kills.js';
 import { limits } from './faults/limits.js';
 import { live } from './faults/live.js';
 import { services } from './faults/services.js';
+import { stop } from './faults/stop.js';
 import { startLoad } from './load.js';
 import { createTraffic } from './traffic.js';
 import { secondsUntil } from './waiting.js';
 
-const DRILLS = { kills, database, services, files, live, backup, limits, clone };
+const DRILLS = { kills, database, services, files, live, backup, limits, stop, clone };
 
 const note = (line) => console.log(`  ${line}`);
 const cleanUps = [];

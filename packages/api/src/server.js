@@ -44,6 +44,10 @@ export async function assembleServer(services) {
     reply.header('cache-control', 'no-store');
     done();
   });
+  // A request that is under way at a stop would otherwise leave its connection open for a minute.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
 
   await app.register(cors, {
     origin: [new URL(config.PUBLIC_URL).origin],

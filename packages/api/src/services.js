@@ -10,6 +10,8 @@ import { connectDatabase } from './lib/database.js';
 import { createLog } from './lib/log.js';
 import { migrateDatabase } from './lib/migrate.js';
 
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM'];
+
 function readConfigOrExit() {
   try {
     return readConfig(process.env);
@@ -42,10 +44,13 @@ export async function runWithServices(start) {
   };
   const stop = await start(services);
 
-  closeWithGrace({ delay: 25_000, logger: log }, async ({ err }) => {
+  const options = { delay: 25_000, logger: log, skip: STOP_SIGNALS };
+  const { close } = closeWithGrace(options, async ({ err }) => {
     if (err) log.error({ err }, 'stopping after an error');
     await stop();
     services.mailer.close();
     await services.db.close();
   });
+  // Under `npm start` a signal arrives twice, and close-with-grace would exit at the second.
+  new Promise((resolve) => STOP_SIGNALS.forEach((name) => process.on(name, resolve))).then(close);
 }
