@@ -5,6 +5,10 @@ const SUBJECTS = {
   none: 'select null::uuid, null::uuid, null::uuid where false',
   associations: 'select asked.subject_id, null::uuid, null::uuid',
   memberships: 'select association_id, id, user_id from memberships where id = asked.subject_id',
+  payments: `
+    select p.association_id, owner.id, coalesce(owner.user_id, p.buyer_id)
+    from payments p left join memberships owner on owner.id = p.membership_id
+    where p.id = asked.subject_id`,
 };
 
 const ownedSubject = (table) => `

@@ -80,7 +80,7 @@ export async function reversePayment(tx, { id, associationId }, { reason }) {
   await takeEffect(tx, associationId, reversed, { context: 'reversed', reason });
 }
 
-/** After a member's approval or change of flat has been saved. */
+/** After a member's approval, change of flat or ending has been saved. */
 export const refreshSubscription = (tx, { id, associationId }) =>
   replaySubscriptions(tx, associationId, [id]);
 

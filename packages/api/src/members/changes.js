@@ -42,6 +42,7 @@ export async function endMembership(tx, member, how) {
   await saveEnding(tx, member.id, how === 'declined' ? 'rejected' : 'removed');
   await discardProofsOf(tx, member.id);
   await cancelTransfersOf(tx, member.id);
+  await refreshSubscription(tx, member);
   await revokePassesOf(tx, member);
   await removePlatesOf(tx, member);
   await reportChange(tx, member, { action: `member_${how}`, notice: { params: { context: how } } });

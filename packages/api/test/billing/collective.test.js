@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
+import { createTestStores } from '../../../../dev/server/stand-ins/stores.js';
 import { startApi } from '../support/api.js';
 import { bodyOf, outcomeOf } from '../support/client.js';
 import {
@@ -114,4 +115,28 @@ test('the admin can pay only for the flats that are not covered', async () => {
   assert.deepEqual([await validToOf(paid), await validToOf(unpaid)], ['2027-09-10', '2027-04-10']);
   const again = await orderPayment(admin, { membershipId: null, uncoveredOnly: true });
   assert.equal(outcomeOf(again), '400 invalid');
+});
+
+test("someone who leaves keeps their own paid time, and not the flat's", async () => {
+  const ana = await livingIn('1');
+  await recordCash(admin, ana);
+  await payForAllFlats(admin, { months: 6 });
+  await bodyOf(ana.delete(`/memberships/${ana.membershipId}`));
+  assert.equal(await validToOf({ ...admin, membershipId: ana.membershipId }), '2027-04-10');
+});
+
+test('a collective purchase counts even if the admin who made it is removed before its receipt', async () => {
+  const [ana, buyer] = await Promise.all(['1', '2'].map(livingIn));
+  await bodyOf(admin.patch(`/memberships/${buyer.membershipId}`, { role: 'admin' }));
+  const { id } = await bodyOf(orderPayment(buyer, { membershipId: null, method: 'card' }));
+  await bodyOf(admin.delete(`/memberships/${buyer.membershipId}`));
+
+  const receipt = createTestStores().purchase(id);
+  assert.equal(
+    outcomeOf(await ana.post(`/payments/${id}/store-receipt`, receipt)),
+    '404 not_found',
+  );
+  await bodyOf(buyer.post(`/payments/${id}/store-receipt`, receipt));
+  assert.equal(await validToOf(ana), '2027-04-10');
+  assert.equal(outcomeOf(await buyer.get(`/payments/${id}`)), '404 not_found');
 });
