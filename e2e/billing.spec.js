@@ -106,6 +106,8 @@ test('an admin is asked about a pending transfer, records cash, and reverses it'
   await press(page, 'Record payment');
   await press(page, 'No, it is another payment');
   await choose(page, '2');
+  await expect(page.getByRole('button', { name: /^Record 99\.80/ })).toBeDisabled();
+  await choose(page, 'Cash');
   await press(page, /^Record 99\.80/);
   await expect(shown(page, 'Paid until 10 June 2031')).toBeVisible();
 

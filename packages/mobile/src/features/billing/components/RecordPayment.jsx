@@ -34,7 +34,7 @@ function ReceivedMoneyForm({ member, onClose }) {
   const { t } = useTranslation('billing');
   const online = useOnline();
   const [months, setMonths] = useState(1);
-  const [method, setMethod] = useState('cash');
+  const [method, setMethod] = useState();
   const record = useRecordPayment({
     onSuccess() {
       onClose();
@@ -47,6 +47,7 @@ function ReceivedMoneyForm({ member, onClose }) {
   const footer = online && quote.data && (
     <Button
       label={t('record.amount', { amount: formatRon(quote.data.amountRon) })}
+      disabled={!method}
       busy={record.isPending || quote.isPlaceholderData}
       onPress={() => record.run({ ...order, method })}
     />
@@ -62,8 +63,8 @@ function ReceivedMoneyForm({ member, onClose }) {
         {(terms) => (
           <>
             <QuoteSummary quote={terms} />
-            <MonthsChoice value={months} onChange={setMonths} />
             <MethodChoice methods={RECEIVED_METHODS} value={method} onChange={setMethod} />
+            <MonthsChoice value={months} onChange={setMonths} />
           </>
         )}
       </QuoteView>
