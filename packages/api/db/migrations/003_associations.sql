@@ -39,7 +39,9 @@ create table memberships (
 );
 create unique index on memberships (user_id, association_id) where live;
 create index on memberships (user_id);
-create index on memberships (association_id, sort_name, id) where live;
+-- Holds all that lists, filters and counts read, side by side for each association.
+create index on memberships (association_id, sort_name, id)
+  include (user_id, role, status, unit_label, flat_key, created_at, last_active_at) where live;
 create index on memberships (association_id, flat_key) where live;
 create index on memberships (association_id) where live and role = 'admin';
 

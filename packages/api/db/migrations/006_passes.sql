@@ -13,7 +13,7 @@ create table passes (
   revoked_by uuid references users,
   created_at timestamptz not null
 );
-create index on passes (association_id, seq);
+create index on passes (association_id, seq) include (id, membership_id, plate, folded_guest_name);
 create index on passes (membership_id, seq);
 create index on passes (association_id, ends_at) where revoked_at is null;
 create index on passes (association_id, plate) where plate is not null;

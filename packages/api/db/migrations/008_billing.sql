@@ -59,12 +59,14 @@ create index on store_purchases (finish_due_at) where finish_due_at is not null;
 -- What the payments come to for each member. It can always be worked out again from them.
 create table subscriptions (
   id uuid primary key default gen_random_uuid(),
+  association_id uuid not null,
   membership_id uuid not null unique references memberships,
   paid_by text not null check (paid_by in ('self', 'association')),
   valid_from date not null,
   valid_to date not null,
   next_notice_on date
 );
+create index on subscriptions (association_id, valid_to) include (membership_id);
 create index on subscriptions (next_notice_on) where next_notice_on is not null;
 
 -- An end date can come back after a reversal, so what was sent is kept apart from the subscription.

@@ -35,3 +35,4 @@ create table messages (
   check ((body is null) <> (status is null))
 );
 create index on messages (ticket_id, seq);
+create index on messages (sender_id);

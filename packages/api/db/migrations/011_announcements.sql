@@ -9,3 +9,4 @@ create table announcements (
   created_at timestamptz not null
 );
 create index on announcements (association_id, seq);
+create index on announcements (membership_id);

@@ -23,8 +23,7 @@ export const readSummary = (db, now, id) =>
     `select json_build_object(
        'members', (
          select json_build_object('all', count(*), ${FILTER_COUNTS})
-         from memberships m left join subscriptions s on s.membership_id = m.id
-         where m.association_id = $2 and m.live),
+         from memberships m where m.association_id = $2 and m.live),
        'waiting', ${WAITING_JSON},
        'activePasses', ${ACTIVE_PASS_COUNT},
        'openTickets', ${OPEN_TICKETS},

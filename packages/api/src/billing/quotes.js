@@ -32,7 +32,7 @@ const listUnits = (db, now, { associationId, uncoveredOnly = false }) =>
     `select coalesce(m.flat_key, m.user_id::text) as key, min(m.unit_label) as unit_label,
        min(case when m.flat_key is null then (select name from users where id = m.user_id) end) as name,
        max(s.valid_to) filter (where s.valid_to >= ${TODAY}) as valid_to
-     from memberships m left join subscriptions s on s.membership_id = m.id
+     from memberships m left join subscriptions s on s.association_id = $2 and s.membership_id = m.id
      where m.association_id = $2 and m.live and m.status = 'approved'
        and (m.flat_key is not null or m.role = 'resident')
      group by 1, m.flat_key

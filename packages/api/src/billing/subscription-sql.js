@@ -1,8 +1,14 @@
 import { TODAY } from '../lib/clock.js';
 
+export const SUBSCRIPTION_IS = {
+  active: `s.valid_to >= ${TODAY}`,
+  expired: `s.valid_to < ${TODAY}`,
+};
+
 /** For queries that left-join `subscriptions s` to `memberships m`. */
 export const SUBSCRIPTION_STATUS = `
-  case when s.valid_to >= ${TODAY} then 'active' when s.valid_to is null then 'none' else 'expired' end`;
+  case when ${SUBSCRIPTION_IS.active} then 'active'
+    when ${SUBSCRIPTION_IS.expired} then 'expired' else 'none' end`;
 
 export const SUBSCRIPTION_JSON = `json_build_object(
   'id', s.id, 'membershipId', m.id, 'paidBy', s.paid_by,

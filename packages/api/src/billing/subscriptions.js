@@ -39,7 +39,7 @@ const listCountingPayments = (tx, membershipIds) =>
   );
 
 /** Notices start over with each new end date, but for one that had passed before the member came. */
-const saveSubscriptions = (tx, groups) =>
+const saveSubscriptions = (tx, associationId, groups) =>
   tx.run(
     `with replayed as (
        select unnest("membershipIds") as membership_id, "paidBy", "validFrom", "validTo"
@@ -49,14 +49,15 @@ const saveSubscriptions = (tx, groups) =>
        delete from subscriptions
        where membership_id = any(array(select membership_id from replayed where "validTo" is null))
      )
-     insert into subscriptions (membership_id, paid_by, valid_from, valid_to, next_notice_on)
-     select *, case when "validTo" >= ${TODAY} then "validTo" - ${NOTICE_DAYS[0]} end
+     insert into subscriptions
+       (association_id, membership_id, paid_by, valid_from, valid_to, next_notice_on)
+     select $3, *, case when "validTo" >= ${TODAY} then "validTo" - ${NOTICE_DAYS[0]} end
      from replayed where "validTo" is not null
      on conflict (membership_id) do update set (paid_by, valid_from, valid_to, next_notice_on) =
        (excluded.paid_by, excluded.valid_from, excluded.valid_to,
         case excluded.valid_to when subscriptions.valid_to then subscriptions.next_notice_on
           else excluded.valid_to - ${NOTICE_DAYS[0]} end)`,
-    [tx.now, JSON.stringify(groups)],
+    [tx.now, JSON.stringify(groups), associationId],
   );
 
 /**
@@ -69,7 +70,7 @@ export async function replaySubscriptions(tx, associationId, membershipIds) {
     membershipIds: group.membershipIds,
     ...replayPayments(group.payments),
   }));
-  await saveSubscriptions(tx, groups);
+  await saveSubscriptions(tx, associationId, groups);
   const id = membershipIds.length === 1 ? membershipIds[0] : undefined;
   tx.announce({ associationId, entity: 'membership', id, to: ['admins', ...membershipIds] });
   return groups;

@@ -3,7 +3,12 @@ import { z } from 'zod';
 import { SUBSCRIPTION_JSON } from '../billing/subscription-sql.js';
 import { jsonPageOf } from '../lib/paging.js';
 import { matchesAllWords, readMemberSearch } from '../lib/search.js';
-import { CONTACT_REASON_LIST, FILTER_CONDITIONS } from './standing.js';
+import {
+  contactReasonList,
+  FILTER_CONDITIONS,
+  OF_THE_ASSOCIATION,
+  OF_THE_MEMBER,
+} from './standing.js';
 
 /** The fields that every view of `memberships m` has, with `subscriptions s` joined. */
 export const MEMBERSHIP_FIELDS = `
@@ -11,27 +16,27 @@ export const MEMBERSHIP_FIELDS = `
   'status', m.status, 'unitLabel', m.unit_label, 'lastActiveAt', iso(m.last_active_at),
   'createdAt', iso(m.created_at), 'subscription', ${SUBSCRIPTION_JSON}`;
 
-const MEMBER_FIELDS = `${MEMBERSHIP_FIELDS},
+const memberFields = (among) => `${MEMBERSHIP_FIELDS},
   'user', json_build_object(
     'id', u.id, 'name', u.name, 'phone', u.phone, 'hasAccount', u.has_account),
   'plateNumbers', array(select number from plates where membership_id = m.id order by seq),
-  'contactReasons', ${CONTACT_REASON_LIST}`;
+  'contactReasons', ${contactReasonList(among)}`;
 
-const MEMBERS = `memberships m
+const JOINS = `
   join users u on u.id = m.user_id
   left join subscriptions s on s.membership_id = m.id`;
 
 /** One member. Only an admin is shown who else lives in the flat. */
 export const readMember = (db, now, id, { isAdmin }) =>
   db.value(
-    `select json_build_object(${MEMBER_FIELDS}, 'flatmates', array(
+    `select json_build_object(${memberFields(OF_THE_MEMBER)}, 'flatmates', array(
        select json_build_object('id', mate.id, 'status', mate.status,
          'name', (select name from users where id = mate.user_id))
        from memberships mate
        where $3 and mate.association_id = m.association_id and mate.flat_key = m.flat_key
          and mate.live and mate.id <> m.id
        order by mate.seq))
-     from ${MEMBERS} where m.id = $2`,
+     from memberships m ${JOINS} where m.id = $2`,
     [now, id, isAdmin],
   );
 
@@ -57,11 +62,15 @@ const MATCHES_SEARCH = `
 export async function listMembers(db, now, associationId, { filter, q, cursor = START, limit }) {
   const search = q && readMemberSearch(q);
   const rows = await db.rows(
-    `select json_build_object(${MEMBER_FIELDS}) as item, m.id || m.sort_name as cursor
-     from ${MEMBERS}
-     where m.association_id = $2 and m.live and (m.sort_name, m.id) > ($3, $4)
-       and (${FILTER_CONDITIONS[filter] ?? true}) and (${search ? MATCHES_SEARCH : true})
-     order by m.sort_name, m.id limit $5`,
+    `select json_build_object(${memberFields(OF_THE_ASSOCIATION)}) as item,
+       m.id || m.sort_name as cursor
+     from (
+       select * from memberships m
+       where m.association_id = $2 and m.live and (m.sort_name, m.id) > ($3, $4)
+         and (${FILTER_CONDITIONS[filter] ?? true}) and (${search ? MATCHES_SEARCH : true})
+       order by m.sort_name, m.id limit $5
+     ) m ${JOINS}
+     order by m.sort_name, m.id`,
     [now, associationId, cursor.name, cursor.id, limit + 1].concat(
       search ? [search.nameWords, search.flatPattern, search.phonePart, search.platePart] : [],
     ),

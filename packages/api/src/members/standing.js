@@ -1,31 +1,43 @@
-import { SUBSCRIPTION_STATUS } from '../billing/subscription-sql.js';
+import { SUBSCRIPTION_IS } from '../billing/subscription-sql.js';
 import { NOW } from '../lib/clock.js';
 
-// How a member stands, read from the clock: conditions on `memberships m` and `subscriptions s`.
+// How a member stands, read from the clock, as conditions on `memberships m`. Each looks among
+// the rows of one member, or among those of association $2, which it then reads once for all.
 
-const subscriptionIs = (status) => `m.status = 'approved' and ${SUBSCRIPTION_STATUS} = '${status}'`;
+export const OF_THE_MEMBER = 'membership_id = m.id';
+export const OF_THE_ASSOCIATION = 'association_id = $2';
+
+const subscribers = (among, condition = true) =>
+  `(select membership_id from subscriptions s where ${among} and ${condition})`;
+
+// `is true` keeps the test from being planned as a join, which would lose the order by name.
+const subscriptionIs = (status, among) =>
+  `m.status = 'approved' and (m.id in ${subscribers(among, SUBSCRIPTION_IS[status])}) is true`;
 
 export const CONTACT_REASONS = {
-  pending_long: `m.status = 'pending' and m.created_at < ${NOW} - interval '7 days'`,
-  subscription_expired: subscriptionIs('expired'),
-  plate_not_recognised: `exists (
-    select from plates p join gate_plates g using (association_id, number)
-    where p.membership_id = m.id and g.gate_state = 'not_recognised')`,
+  pending_long: () => `m.status = 'pending' and m.created_at < ${NOW} - interval '7 days'`,
+  subscription_expired: (among) => subscriptionIs('expired', among),
+  plate_not_recognised: (among) => `m.id in (
+    select membership_id from gate_plates join plates using (association_id, number)
+    where ${among} and gate_state = 'not_recognised')`,
 };
 
-export const CONTACT_REASON_LIST = `array_remove(array[${Object.entries(CONTACT_REASONS)
-  .map(([reason, holds]) => `case when ${holds} then '${reason}' end`)
-  .join()}], null)`;
+export const contactReasonList = (among) =>
+  `array_remove(array[${Object.entries(CONTACT_REASONS)
+    .map(([reason, holds]) => `case when ${holds(among)} then '${reason}' end`)
+    .join()}], null)`;
 
 export const FILTER_CONDITIONS = {
   active: `m.last_active_at >= (select ${NOW} - interval '30 days')`,
   pending: `m.status = 'pending'`,
-  subscription_valid: subscriptionIs('active'),
-  expired: subscriptionIs('expired'),
-  needs_contact: Object.values(CONTACT_REASONS).join(' or '),
+  subscription_valid: subscriptionIs('active', OF_THE_ASSOCIATION),
+  expired: subscriptionIs('expired', OF_THE_ASSOCIATION),
+  needs_contact: Object.values(CONTACT_REASONS)
+    .map((holds) => holds(OF_THE_ASSOCIATION))
+    .join(' or '),
   // An admin with no flat is a hired administrator, who has nothing to pay.
-  never_paid: `${subscriptionIs('none')} and (m.role = 'resident' or m.flat_key is not null)
-    and not exists (
+  never_paid: `m.status = 'approved' and (m.role = 'resident' or m.flat_key is not null)
+    and case when m.id not in ${subscribers(OF_THE_ASSOCIATION)} then not exists (
       select from memberships mate join subscriptions paid on paid.membership_id = mate.id
-      where mate.association_id = m.association_id and mate.flat_key = m.flat_key and mate.live)`,
+      where mate.association_id = $2 and mate.flat_key = m.flat_key and mate.live offset 0) end`,
 };

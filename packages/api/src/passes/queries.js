@@ -48,9 +48,12 @@ export async function listPasses(db, now, whose, { filter, q, cursor, limit }) {
   const order = filter && filter !== 'ended' ? 'p.seq + 0' : 'p.seq';
   const rows = await db.rows(
     `select ${PASS_JSON} as item, p.seq as cursor from passes p
-     where ${membershipId ? 'p.membership_id' : 'p.association_id'} = $2 and ${order} < $3
-       and ${PASS_CONDITIONS[filter] ?? true} and (${search ? MATCHES_SEARCH : true})
-     order by ${order} desc limit $4`,
+     where p.id = any(array(
+       select id from passes p
+       where ${membershipId ? 'p.membership_id' : 'p.association_id'} = $2 and ${order} < $3
+         and ${PASS_CONDITIONS[filter] ?? true} and (${search ? MATCHES_SEARCH : true})
+       order by ${order} desc limit $4))
+     order by p.seq desc`,
     [now, membershipId ?? associationId, cursor, limit + 1].concat(
       search ? [associationId, search.nameWords, search.flatPattern, search.platePart] : [],
     ),

@@ -25,9 +25,13 @@ async function receiveForm(request, upload) {
   if (request.headers['content-length'] > room) throw refuseSize(upload.maxBytes);
 
   const limits = { ...FIELD_LIMITS, files: upload.maxFiles, fileSize: upload.maxBytes };
-  const { files, values } = await request.saveRequestFiles({ limits }).catch((error) => {
-    throw refuseForm(error, upload);
-  });
+  // The parser logs each refused or dropped upload as an error, and on phones those are routine.
+  const { log } = request;
+  request.log = log.child({}, { level: 'silent' });
+  const { files, values } = await request
+    .saveRequestFiles({ limits })
+    .catch((error) => Promise.reject(refuseForm(error, upload)))
+    .finally(() => (request.log = log));
 
   const stray = files.find(({ fieldname }) => fieldname !== upload.field);
   if (stray) throw new Refusal('invalid', { fields: { [stray.fieldname]: 'invalid' } });
