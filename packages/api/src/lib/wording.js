@@ -2,16 +2,11 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { LOCALE_CODES } from '@ograda/shared/accounts';
 import { ROMANIAN_TIME } from '@ograda/shared/associations';
 import { spacePlate } from '@ograda/shared/plates';
+import { startPlainSentences } from '@ograda/shared/sentences';
 import { createInstance } from 'i18next';
 
 const i18n = createInstance();
-// Every sentence ends up as plain text, never as HTML.
-await i18n.init({
-  fallbackLng: 'en',
-  resources: {},
-  showSupportNotice: false,
-  interpolation: { escapeValue: false },
-});
+await startPlainSentences(i18n, { resources: {} });
 
 for (const locale of LOCALE_CODES) {
   const folder = new URL(`../../locales/${locale}/`, import.meta.url);
@@ -21,26 +16,35 @@ for (const locale of LOCALE_CODES) {
   }
 }
 
-const regional = (locale) => (locale === 'en' ? 'en-GB' : locale);
-
 const timeFormat = (options) => (locale) => {
-  const style = new Intl.DateTimeFormat(regional(locale), { timeZone: ROMANIAN_TIME, ...options });
+  const style = new Intl.DateTimeFormat(locale, { timeZone: ROMANIAN_TIME, ...options });
   return (value) => style.format(new Date(value));
 };
 
-const { formatter } = i18n.services;
-formatter.add('plate', spacePlate);
-formatter.addCached('day', timeFormat({ dateStyle: 'long' }));
-formatter.addCached('moment', timeFormat({ dateStyle: 'long', timeStyle: 'short' }));
-formatter.addCached('ron', (locale) => {
-  const digits = { minimumFractionDigits: 2, trailingZeroDisplay: 'stripIfInteger' };
-  const style = new Intl.NumberFormat(regional(locale), digits);
-  return (amount) => `${style.format(amount)}\u00a0RON`;
-});
+const FORMATS = {
+  plate: () => spacePlate,
+  day: timeFormat({ dateStyle: 'long' }),
+  moment: timeFormat({ dateStyle: 'long', timeStyle: 'short' }),
+  months: (locale) =>
+    new Intl.NumberFormat(locale, { style: 'unit', unit: 'month', unitDisplay: 'long' }).format,
+  ron(locale) {
+    const digits = { minimumFractionDigits: 2, trailingZeroDisplay: 'stripIfInteger' };
+    const style = new Intl.NumberFormat(locale, digits);
+    return (amount) => `${style.format(amount)}\u00a0RON`;
+  },
+};
+
+// i18next's own cache of formats is keyed by all of a sentence's values, and so grows for ever.
+for (const [name, makeFormat] of Object.entries(FORMATS)) {
+  const formats = Object.fromEntries(
+    LOCALE_CODES.map((locale) => [locale, makeFormat(locale === 'en' ? 'en-GB' : locale)]),
+  );
+  i18n.services.formatter.add(name, (value, locale) => formats[locale](value));
+}
 
 /**
  * A sentence from `locales/`. `values.context` picks a variant and `values.count` a plural.
- * Placeholders can be formatted: `{{number, plate}}`, and likewise `day`, `moment` and `ron`.
+ * A placeholder can name one of `FORMATS`: `{{number, plate}}`.
  */
 export const phrase = (locale, key, values = {}) =>
   i18n.t(key, {
