@@ -8,6 +8,7 @@ import {
   createDatabase,
   dropDatabase,
   localDatabaseUrl,
+  queryOnce,
 } from '../../../../dev/server/local-database.js';
 import { openServicesWithStandIns } from '../../../../dev/server/services.js';
 import { createJobRunner } from '../../src/job-runner.js';
@@ -29,9 +30,10 @@ async function holdToSchema(request, reply, payload) {
  * The API on a database of its own, with stand-ins for all else, until the test file ends.
  * Jobs run only on `runJobs()`.
  */
-export async function startApi(settings = {}, { makeStores } = {}) {
+export async function startApi(settings = {}, { makeStores, dump } = {}) {
   const database = `ograda_test_${randomUUID().slice(0, 8)}`;
   await createDatabase(database);
+  if (dump) await queryOnce(database, dump);
   const services = await openServicesWithStandIns({
     DATABASE_URL: localDatabaseUrl(database),
     DATABASE_POOL_SIZE: '5',
