@@ -8,6 +8,7 @@ import { formatDay, joinFacts } from '../../../lib/format';
 import { useSchemaForm } from '../../../lib/writes';
 import { useSetTicketStatus, useTicket, useTicketMessages } from '../api';
 import { ReplyBox } from './ReplyBox';
+import { fitsHeader } from './TicketSummary';
 import { TicketThread } from './TicketThread';
 
 /** How the user stands in the ticket's association, which a link may not have switched to. */
@@ -45,6 +46,7 @@ export function TicketDetail({ id }) {
   const form = useSchemaForm(newMessageSchema, { body: '' }, { reValidateMode: 'onSubmit' });
   const { isDirty } = form.formState;
   const isClosed = ticket?.status === 'closed';
+  const isTitled = ticket && fitsHeader(ticket.title);
 
   // A message that was being typed when the ticket was closed stays in view.
   const footer = reader.isPending ? (
@@ -61,8 +63,8 @@ export function TicketDetail({ id }) {
       back={view === 'admin' ? '/admin/tickets' : '/tickets'}
       dirty={isDirty}
       scroll={!ticket}
-      label={ticket && joinFacts(t('ticket'), formatDay(ticket.createdAt))}
-      title={ticket?.title ?? t('ticket')}
+      label={ticket && joinFacts(isTitled && t('ticket'), formatDay(ticket.createdAt))}
+      title={isTitled ? ticket.title : t('ticket')}
       footer={ticket && footer}
     >
       <QueryView query={query}>

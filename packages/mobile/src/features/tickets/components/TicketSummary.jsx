@@ -6,6 +6,11 @@ import { Attachments } from './Attachments';
 import { DeadlinePill, PillLine, TicketStatusPill } from './Pills';
 import { TicketStatusSheet } from './TicketStatusSheet';
 
+const LONGEST_HEADING = 45;
+
+/** The screen's header would cut a longer title short, so that one leads the summary instead. */
+export const fitsHeader = (title) => title.length <= LONGEST_HEADING;
+
 function Author({ ticket: { author, associationId, membershipId } }) {
   const { association } = useMembership();
   return (
@@ -38,6 +43,11 @@ export function TicketSummary({ ticket, reader }) {
           <TicketStatusPill ticket={ticket} />
           {reader.isAdmin && <DeadlinePill ticket={ticket} />}
         </PillLine>
+        {!fitsHeader(ticket.title) && (
+          <Text selectable variant="row">
+            {ticket.title}
+          </Text>
+        )}
         <Text selectable>{ticket.description}</Text>
         <Attachments photos={photos} place={ticket} />
         {reader.isAdmin && (
