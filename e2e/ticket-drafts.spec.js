@@ -41,10 +41,7 @@ async function askToSignOut(page) {
 
 test.beforeEach(({ errors }) => errors.allow(/net::ERR_/));
 
-test("acceptance 9: a ticket written offline reaches the admin's list on reconnect", async ({
-  api,
-  open,
-}) => {
+test("a ticket written offline reaches the admin's list on reconnect", async ({ api, open }) => {
   const { admin, page } = await openTickets({ api, open });
   const office = await open(admin, '/admin/tickets');
   await writeOffline(page, 'Light out');

@@ -179,6 +179,34 @@ test("an admin filters tickets, and sees what is left of the law's 10 days", asy
   await expect(page.getByRole('link', { name: 'Ana Pop' })).toHaveText([/Loose handle/]);
 });
 
+test('offline, a listed ticket opens whole and as last seen, and an unseen filter shows no rows', async ({
+  api,
+  open,
+  errors,
+}) => {
+  errors.allow(/net::ERR_/);
+  const admin = await api.newAdmin();
+  const title =
+    'The lamp above the ramp to the lower level has been out since Monday, and so has the one by the lift';
+  const { id } = await bodyOf(postTicket(await api.newResident(admin), { title }));
+  const page = await open(admin, '/admin/tickets');
+  const row = page.getByRole('link', { name: title });
+  await expect(row).toContainText('Open');
+  await page.getByRole('radio', { name: 'Resolved' }).click();
+  await expect(page.getByText('No tickets with this status')).toBeVisible();
+  await bodyOf(admin.patch(`/tickets/${id}`, { status: 'resolved' }));
+  await expect(row).toContainText('Resolved');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText('Offline', { exact: true })).toBeVisible();
+  await row.click();
+  await expect(page.getByRole('log')).toContainText(`Resolved${title}`);
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('radio', { name: 'Closed' }).click();
+  await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible();
+});
+
 test('a pending member is told why there are no tickets, and offered the phone', async ({
   api,
   open,

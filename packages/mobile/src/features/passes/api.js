@@ -1,6 +1,6 @@
 import { useMembership } from '../../contexts/Membership';
 import { api } from '../../lib/api';
-import { queryClient } from '../../lib/query-client';
+import { findListed, itemsOfPages } from '../../lib/listed';
 import { usePagedRead, useRead } from '../../lib/reads';
 import { useWrite } from '../../lib/writes';
 import { fromDraft, untilNextStatus } from './hours';
@@ -9,29 +9,21 @@ const entities = ['pass'];
 
 const usePassesPath = () => `/associations/${useMembership().association.id}/passes`;
 
-const passesIn = (list) => list?.pages.flatMap((page) => page.items) ?? [];
-
 /** `params` are the API's: `scope`, `filter` and `q`. */
 export const usePasses = (params) =>
   usePagedRead(usePassesPath(), {
     params,
     entities,
-    refetchInterval: ({ state }) => untilNextStatus(passesIn(state.data)),
+    refetchInterval: ({ state }) => untilNextStatus(itemsOfPages(state.data)),
   });
 
 /** A pass that any list has shown opens at once, and offline too. */
-export function usePass(id) {
-  const queryKey = [usePassesPath()];
-  return useRead(`/passes/${encodeURIComponent(id)}`, {
+export const usePass = (id) =>
+  useRead(`/passes/${encodeURIComponent(id)}`, {
     entities,
-    initialData: () =>
-      queryClient
-        .getQueriesData({ queryKey })
-        .flatMap(([, list]) => passesIn(list))
-        .find((pass) => pass.id === id),
+    placeholderData: () => findListed('passes', id),
     refetchInterval: ({ state }) => untilNextStatus(state.data ? [state.data] : []),
   });
-}
 
 export function useIssuePass(options) {
   const path = usePassesPath();

@@ -3,7 +3,8 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useSyncExternalStore } from 'react';
 import { api } from '../../lib/api';
 import { useOnline } from '../../lib/connection';
-import { queryClient, refreshEntities } from '../../lib/query-client';
+import { findListed } from '../../lib/listed';
+import { refreshEntities } from '../../lib/query-client';
 import { usePagedRead, useRead } from '../../lib/reads';
 import { useWrite } from '../../lib/writes';
 import { useUnreadTotal } from '../notifications/api';
@@ -20,17 +21,11 @@ export const useTickets = (associationId, params) =>
 export const useTicketCounts = (associationId) =>
   useRead(`/associations/${associationId}/ticket-counts`, { entities });
 
-const findInLists = (id) =>
-  queryClient
-    .getQueriesData({ predicate: ({ queryKey: [path] }) => path.endsWith('/tickets') })
-    .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
-    .find((ticket) => ticket.id === id);
-
 /** A ticket that was seen in a list opens at once, also offline. */
 export const useTicket = (id) =>
   useRead(`/tickets/${encodeURIComponent(id)}`, {
     entities,
-    placeholderData: () => findInLists(id),
+    placeholderData: () => findListed('tickets', id),
   });
 
 export const useTicketMessages = (id) =>
