@@ -90,7 +90,7 @@ test('a page is shared as an A4 PDF under a safe name, with its text kept as tex
 
 test('an API file reaches the share sheet byte for byte', async () => {
   const bytes = new Uint8Array([0xef, 0xbb, 0xbf, 0x41]);
-  jest.spyOn(api, 'get').mockResolvedValue(bytes.buffer);
+  api.defaults.adapter = async (config) => ({ config, status: 200, data: bytes.buffer });
 
   await shareApiFile('/payments.csv', { name: 'Plăți.csv', type: 'text/csv' });
   expect(mockDisk.get(shareAsync.mock.lastCall[0])).toEqual(bytes);
