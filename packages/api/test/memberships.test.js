@@ -1,11 +1,20 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { test } from 'node:test';
+import { HOUR } from '../src/lib/clock.js';
 import { startApi } from './support/api.js';
 import { bodyOf, outcomeOf } from './support/client.js';
 
-const { newAdmin, newPending, newResident } = await startApi();
+const { url, clock, newAdmin, newPending, newResident } = await startApi();
 
 const pathOf = (member) => `/memberships/${member.membershipId}`;
+
+async function newDeputy(admin) {
+  const deputy = await newResident(admin);
+  await bodyOf(admin.patch(pathOf(deputy), { role: 'admin' }));
+  return deputy;
+}
 
 test('a resident changes only their flat, and only while pending', async () => {
   const admin = await newAdmin();
@@ -55,10 +64,37 @@ test('the last admin cannot leave, step down or be removed', async () => {
 
 test('two admins leaving at once leave one', async () => {
   const admin = await newAdmin();
-  const deputy = await newResident(admin);
-  await bodyOf(admin.patch(pathOf(deputy), { role: 'admin' }));
+  const deputy = await newDeputy(admin);
   const answers = await Promise.all([admin, deputy].map((one) => one.delete(pathOf(one))));
   assert.deepEqual(answers.map(outcomeOf).sort(), ['204', '409 last_admin']);
+});
+
+test('of two admins who remove each other at once, one stays', async () => {
+  const admin = await newAdmin();
+  const [one, other] = [await newDeputy(admin), await newDeputy(admin)];
+  await Promise.all([one.delete(pathOf(other)), other.delete(pathOf(one))]);
+  const { members } = await admin.read(`/associations/${admin.associationId}/summary`);
+  assert.equal(members.all, 2);
+});
+
+test('an admin who is removed while their request is arriving changes nothing', async () => {
+  const admin = await newAdmin();
+  const deputy = await newDeputy(admin);
+  const path = `/associations/${admin.associationId}`;
+  const lastActive = async () => (await admin.read(pathOf(deputy))).lastActiveAt;
+  const [before, joinedAt] = [await admin.read(path), await lastActive()];
+
+  clock.advance(2 * HOUR);
+  const headers = { authorization: `Bearer ${deputy.token}`, 'content-type': 'application/json' };
+  const slow = request(url + path, { method: 'PATCH', headers });
+  slow.write('{"iban":');
+  // The activity shows that the server has let the request in.
+  while ((await lastActive()) === joinedAt);
+  await bodyOf(admin.delete(pathOf(deputy)));
+
+  const [answer] = await once(slow.end('"RO09BCYP0000001234567890"}'), 'response');
+  assert.equal(answer.resume().statusCode, 403);
+  assert.deepEqual(await admin.read(path), before);
 });
 
 test('a removed member is out at once, and joining again starts anew', async () => {

@@ -11,6 +11,17 @@ export const lockAssociation = (tx, id) =>
     [id],
   );
 
+/** Keeps the caller an admin until the commit. They may have been removed since they were let in. */
+export async function lockAdminRights(tx, { membershipId, sessionId }, associationId) {
+  await lockAssociation(tx, associationId);
+  const isAdmin = await tx.value(
+    `select live and role = 'admin' and exists (select from sessions where id = $2)
+     from memberships where id = $1`,
+    [membershipId, sessionId],
+  );
+  if (!isAdmin) throw new Refusal('not_allowed');
+}
+
 export const lockMembership = (tx, id) =>
   tx.row(
     `select id, association_id, user_id, role, status, live, unit_label, flat_key

@@ -1,17 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import fp from 'fastify-plugin';
 import { claimId } from '../lib/creations.js';
+import { lockAdminRights } from '../lib/locks.js';
 import { Refusal } from '../lib/refusal.js';
 
 function refuseTakenId(error) {
   throw error.constraint?.endsWith('_pkey') ? new Refusal('id_taken') : error;
 }
 
+const restsOnAdminRights = ({ caller, subject, routeOptions }) =>
+  caller?.isAdmin && !(subject.isOwn && routeOptions.config.access.evenIfEnded);
+
 /** The two ways in which a route writes. */
 export const writesPlugin = fp(async (app, { db, clock }) => {
   /** A transaction by the caller, as of now. */
   app.decorateRequest('transaction', function transaction(work) {
-    return db.transaction({ now: clock.now(), actorId: this.caller?.userId }, work);
+    return db.transaction({ now: clock.now(), actorId: this.caller?.userId }, async (tx) => {
+      if (restsOnAdminRights(this))
+        await lockAdminRights(tx, this.caller, this.subject.associationId);
+      return work(tx);
+    });
   });
 
   /**
