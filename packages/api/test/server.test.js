@@ -136,3 +136,13 @@ test('OpenAPI describes every route, with its fields and answers', async () => {
   const form = paths['/memberships/{id}/documents'].post.requestBody.content['multipart/form-data'];
   assert.deepEqual(form.schema.required, ['type', 'file']);
 });
+
+test('a request with no body is served whatever type it names', async () => {
+  const { token } = await signIn();
+  for (const type of ['application/json', 'application/x-www-form-urlencoded']) {
+    const caller = createCaller(url, token, { 'content-type': type });
+    assert.equal(outcomeOf(await caller.post('/notifications/read')), '204');
+    assert.equal(outcomeOf(await caller.delete('/auth/other-sessions')), '204');
+    assert.deepEqual((await caller.post('/memberships')).body.error.fields, { code: 'required' });
+  }
+});

@@ -8,8 +8,15 @@ function refuseIssues(issues) {
   return new Refusal(isOnlyTheCode ? 'code_not_valid' : 'invalid', { fields });
 }
 
+const hasBody = (headers) => headers['content-length'] > 0 || 'transfer-encoding' in headers;
+
 /** Checks and cleans a request with the zod schemas of its route. */
 export const validationPlugin = fp(async (app) => {
+  // Many clients name a type even when they send nothing, which Fastify would refuse.
+  app.addHook('onRequest', ({ raw: { headers } }, reply, done) => {
+    if (!hasBody(headers)) delete headers['content-type'];
+    done();
+  });
   app.setValidatorCompiler(({ schema }) => (input) => {
     const { data, error } = schema.safeParse(input ?? {});
     return error ? { error: refuseIssues(error.issues) } : { value: data };
