@@ -18,7 +18,21 @@ export const stripSeparators = (typed) => typed.replace(/[\s.\p{Pd}\u2212\p{Cf}]
 
 export const stripAccents = (typed) => typed.normalize('NFKD').replace(/\p{M}/gu, '');
 
-const toOneLine = (typed) => typed.replace(/[\s\p{Cc}\p{Cs}\u200b]+/gu, ' ').trim();
+const CYRILLIC = 'АВЕКМНОРСТУХІ';
+const LATIN = 'ABEKMHOPCTYXI';
+
+/** In capitals, with each Cyrillic letter that looks like a Latin one read as that one. */
+export const toLatinCapitals = (typed) =>
+  typed.toUpperCase().replace(/[^A-Z0-9]/g, (letter) => LATIN[CYRILLIC.indexOf(letter)] ?? letter);
+
+// A name copied from a phone's contacts comes wrapped in these.
+const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+
+const toOneLine = (typed) =>
+  typed
+    .replace(DIRECTION_MARKS, '')
+    .replace(/[\s\p{Cc}\p{Cs}\u200b]+/gu, ' ')
+    .trim();
 
 const toParagraphs = (typed) =>
   typed

@@ -7,9 +7,13 @@ import { MAX_PRICE_RON } from './limits.js';
 const PLAIN_AMOUNT = /^(\d+)(?:[.,](\d{1,2}))?$/;
 const GROUPED_AMOUNT = /^(\d{1,3}(?:\.\d{3})+(?=,)|\d{1,3}(?:,\d{3})+(?=\.))[.,](\d{1,2})$/;
 
+// Only these are dropped, so that "49 lei 90" and "49 90" are refused rather than read as 4990.
+const CURRENCY = /^(?:lei|ron)\s*|\s*(?:(?:de )?lei|leu|ron)$/gi;
+const HARMLESS_SPACE = /\s?([.,])\s?|\s(?=\d{3}(?!\d))/g;
+
 /** The amount in what was typed, or null. */
 export function readRon(typed) {
-  const digits = String(typed).replace(/\s|lei|leu|ron/gi, '');
+  const digits = String(typed).trim().replace(CURRENCY, '').replace(HARMLESS_SPACE, '$1');
   const [, whole, bani = '0'] = PLAIN_AMOUNT.exec(digits) ?? GROUPED_AMOUNT.exec(digits) ?? [];
   return whole ? Number(`${whole.replace(/\D/g, '')}.${bani}`) : null;
 }

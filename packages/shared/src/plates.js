@@ -1,8 +1,5 @@
 import { z } from 'zod';
-import { idField, stripAccents, stripSeparators, typedField } from './fields.js';
-
-const CYRILLIC = 'АВЕКМНОРСТУХІ';
-const LATIN = 'ABEKMHOPCTYXI';
+import { idField, stripAccents, stripSeparators, toLatinCapitals, typedField } from './fields.js';
 
 const COUNTIES =
   'AB|AG|AR|BC|BH|BN|BR|BT|BV|BZ|CJ|CL|CS|CT|CV|DB|DJ|GJ|GL|GR|HD|HR|IF|IL|IS|MH|MM|MS|NT|OT|PH|SB|SJ|SM|SV|TL|TM|TR|VL|VN|VS|B';
@@ -11,10 +8,7 @@ const ROMANIAN_PLATE = new RegExp(`^(${COUNTIES})(?:(\\d{2,3})([A-Z]{3}|PROBE)|(
 export const GATE_STATES = ['checking', 'recognised', 'not_recognised'];
 
 /** A whole or partial plate in the spelling that is stored, searched and sent to the gate. */
-export const normalisePlate = (typed) =>
-  stripSeparators(stripAccents(typed))
-    .toUpperCase()
-    .replace(/[^A-Z0-9]/g, (letter) => LATIN[CYRILLIC.indexOf(letter)] ?? letter);
+export const normalisePlate = (typed) => toLatinCapitals(stripSeparators(stripAccents(typed)));
 
 /** `B123ABC` as `B 123 ABC`. A foreign plate stays as it is. */
 export const spacePlate = (number) =>

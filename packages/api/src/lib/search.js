@@ -1,4 +1,4 @@
-import { readFlat } from '@ograda/shared/flats';
+import { flatKey } from '@ograda/shared/flats';
 import { normalisePlate } from '@ograda/shared/plates';
 
 // Fewer characters than these are a flat's number, and would match half the plates and phones.
@@ -7,7 +7,7 @@ const MIN_PHONE_PART = 4;
 
 /** What a search could mean as a name, a flat, a phone number and a plate; null where it cannot. */
 export function readMemberSearch(typed) {
-  const flatParts = Object.values(readFlat(typed));
+  const flatParts = flatKey(typed).split('/');
   const digits = /\p{L}/u.test(typed) ? '' : typed.replace(/\D/g, '');
   const plate = normalisePlate(typed);
   return {
