@@ -106,11 +106,12 @@ test('a resident without a smartphone is added by name, and gets a plate', async
   await page.getByRole('button', { name: 'Add resident' }).click();
   await page.getByLabel('First and last name').fill('Viorica Munteanu');
   await page.getByLabel('Phone (optional)').fill('0232 210 111');
-  await page.getByLabel('Flat number').fill('3');
+  await page.getByLabel('Flat number').fill('a2/b/3');
   await expectAccessible(page);
   await page.getByRole('dialog').getByRole('button', { name: 'Add resident' }).click();
 
   await expect(page.getByRole('heading', { name: 'Viorica Munteanu' })).toBeVisible();
+  await expect(page.getByText('Bl. A2, sc. B, ap. 3', { exact: true })).toBeVisible();
   await page.getByRole('button', { name: 'Add plate' }).click();
   await page.getByRole('dialog').getByRole('textbox').fill('is 09 vio');
   await page.keyboard.press('Enter');

@@ -11,7 +11,10 @@ const ROOM_FOR_THREE = 290;
 
 /** The label for what was typed. Reading it back drops a typed "ap." or a leading zero. */
 function labelFor(typed) {
-  const parts = readFlat(writeFlat(typed));
+  // "A2/B/17" in the first box is the whole flat.
+  const whole = readFlat(typed.number);
+  const isWhole = whole.block && whole.stair && !typed.block && !typed.stair;
+  const parts = isWhole ? whole : readFlat(writeFlat(typed));
   return Object.values(typed).some((part) => part.trim()) ? writeFlat(parts) : '';
 }
 
