@@ -49,7 +49,7 @@ test('approving a proof, three taps from Home, tells the resident and unlocks Pa
 
   await expect(page.getByRole('button', { name: 'Add plate' })).toBeVisible();
   await page.goto('/notifications');
-  await page.getByText('Your proof of residence was approved').click();
+  await page.getByText('The administrator has approved you').click();
   await expect(page.getByRole('button', { name: /Proof of ownership.*Approved/ })).toBeVisible();
 });
 
