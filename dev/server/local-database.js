@@ -14,9 +14,15 @@ const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
 export function localDatabaseUrl(name) {
   const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
   const socket = SOCKET_FOLDERS.find((folder) => existsSync(`${folder}/.s.PGSQL.${PGPORT}`));
-  const local = { host: PGHOST ?? socket ?? 'localhost', port: PGPORT, user: PGUSER };
-  const { server, query } = partsOf(DATABASE_URL || `postgresql:///?${new URLSearchParams(local)}`);
-  return `${server}/${name}${query}`;
+  const { server, query } = partsOf(DATABASE_URL || 'postgresql://');
+
+  // What the address leaves out is filled in as psql does, since pg's own defaults differ.
+  const options = new URLSearchParams({
+    ...(/[/@]$/.test(server) && { host: PGHOST ?? socket ?? 'localhost', port: PGPORT }),
+    ...(!/@/.test(server) && { user: PGUSER }),
+    ...Object.fromEntries(new URLSearchParams(query)),
+  });
+  return `${server}/${name}?${options}`;
 }
 
 export const databaseNameIn = (url) => partsOf(url).name;
