@@ -61,6 +61,10 @@ if (names.some((name) => !DRILLS[name])) {
   process.exit(1);
 }
 process.once('SIGINT', () => cleanUp().finally(() => process.exit(130)));
+process.once('uncaughtException', (error) => {
+  console.error(error);
+  cleanUp().finally(() => process.exit(1));
+});
 
 let failed = 0;
 for (const name of names) {

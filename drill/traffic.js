@@ -23,6 +23,8 @@ export function createTraffic({ apis, smtp }) {
           createCaller(anyReplica(), token).send(method, path, body),
         );
         answers.push({ sentAt, status: answer.status, ms: answer.ms });
+        // The try before this one took effect, and only its answer was lost.
+        if (tries > 0 && answer.body?.error?.code === 'already_decided') return null;
         if (![0, 503].includes(answer.status)) return bodyOf(answer);
         await pause(RETRY_MS);
       }

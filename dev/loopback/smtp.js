@@ -19,6 +19,11 @@ export async function startLoopbackSmtp() {
   const behaviour = createBehaviour();
   const inbox = createInbox();
 
+  async function deliver(stream, { envelope }) {
+    const { subject, text } = await simpleParser(stream);
+    for (const { address } of envelope.rcptTo) await inbox.send({ to: address, subject, text });
+  }
+
   const smtp = new SMTPServer({
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
@@ -30,11 +35,7 @@ export async function startLoopbackSmtp() {
     onRcptTo({ address }, session, done) {
       done(address.startsWith('nobody@') ? new Error(`<${address}>: no such mailbox`) : null);
     },
-    async onData(stream, { envelope }, done) {
-      const { subject, text } = await simpleParser(stream);
-      for (const { address } of envelope.rcptTo) await inbox.send({ to: address, subject, text });
-      done();
-    },
+    onData: (stream, session, done) => deliver(stream, session).then(done, done),
   });
   // A client that is killed halfway is no fault of the server's.
   smtp.on('error', () => {});
