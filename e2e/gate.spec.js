@@ -28,6 +28,10 @@ test("at a barrier with no connection, the admin's tick is what the resident see
   await gate.getByRole('radio', { name: 'To take off · 1' }).click();
   await gate.getByRole('button', { name: 'Taken off: B 123 ABC' }).click();
   await expect(gate.getByText('Nothing to take off')).toBeVisible();
+
+  await gate.getByRole('radio', { name: 'Ticked · 1' }).click();
+  await gate.getByRole('button', { name: 'Undo: B 123 ABC' }).click();
+  await expect(gate.getByRole('radio', { name: 'To take off · 1' })).toBeVisible();
 });
 
 test("on a laptop the admin removes someone else's entry, and sees the gate fall silent", async ({

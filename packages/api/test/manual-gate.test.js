@@ -27,6 +27,8 @@ async function manualSite() {
 const tick = (admin, number, answer = 'recognised') =>
   admin.put(`${gatePath(admin)}/plates/${number}`, { answer });
 
+const undo = (admin, number) => admin.delete(`${gatePath(admin)}/plates/${number}/tick`);
+
 async function addAndWait(member, number) {
   const plate = await bodyOf(postPlate(member, number));
   await runJobs();
@@ -60,6 +62,7 @@ test("the admin's tick is the gate's answer, and a deleted plate is listed until
     to_add: 0,
     to_remove: 0,
     foreign: 0,
+    ticked: 1,
   });
   assert.deepEqual(await noticeTitles(admin, 'gate'), [
     'A plate to enter at the gate',
@@ -180,4 +183,60 @@ test('only a plate that was asked for can be ticked, and the list pages by numbe
   const second = await admin.read(`${gatePath(admin)}/plates?limit=2&cursor=${first.next}`);
   const numbers = [...first.items, ...second.items].map(({ number }) => number);
   assert.deepEqual([numbers, second.next], [['B61PAG', 'B62PAG', 'B63PAG'], null]);
+});
+
+test('each kind of tick can be undone, once, and the plate is back on its list', async () => {
+  const { admin, ana } = await manualSite();
+  const { id } = await addAndWait(ana, 'B70UND');
+  for (const answer of ['not_recognised', 'recognised']) {
+    await tick(admin, 'B70UND', answer);
+    await letRoutineVisitCome();
+    assert.deepEqual(await gateList(admin, 'ticked'), ['B70UND']);
+    await bodyOf(undo(admin, 'B70UND'));
+    assert.deepEqual(await gateList(admin, 'to_add'), ['B70UND']);
+    await runJobs();
+    assert.deepEqual([await labelsOf(ana), await tasksOf(admin)], [{ B70UND: 'checking' }, 1]);
+  }
+  const { items } = await admin.read(`/memberships/${ana.membershipId}/history`);
+  assert.equal(items[0].text, 'B 70 UND put back on the list to enter at the gate');
+
+  await tick(admin, 'B70UND');
+  await ana.delete(`/plates/${id}`);
+  await runJobs();
+  await bodyOf(admin.delete(`${gatePath(admin)}/plates/B70UND`));
+  await letRoutineVisitCome();
+  await bodyOf(undo(admin, 'B70UND'));
+  assert.equal(outcomeOf(await undo(admin, 'B70UND')), '404 not_found');
+  await letPass(DAY);
+  assert.deepEqual(await gateList(admin, 'to_remove'), ['B70UND']);
+});
+
+test('after an undo, a plate has to be taken off only if an earlier tick entered it', async () => {
+  const { admin, ana } = await manualSite();
+  const pass = await issuePass(ana, 'IS71DAN', 0, 2);
+  const { id } = await addAndWait(ana, 'B71UND');
+  await tick(admin, 'B71UND');
+  await ana.post(`/plates/${id}/retry`);
+  await runJobs();
+  for (const number of ['B71UND', 'IS71DAN']) {
+    await Promise.all([tick(admin, number), tick(admin, number)]);
+    await bodyOf(undo(admin, number));
+  }
+  await ana.delete(`/plates/${id}`);
+  await ana.post(`/passes/${pass.id}/revoke`);
+  await runJobs();
+  assert.deepEqual(await gateList(admin, 'to_remove'), ['B71UND']);
+});
+
+test('a tick stands after an hour, or once the plate has been asked for again', async () => {
+  const { admin, ana } = await manualSite();
+  const { id } = await addAndWait(ana, 'B72UND');
+  await tick(admin, 'B72UND', 'not_recognised');
+  await ana.post(`/plates/${id}/retry`);
+  await runJobs();
+  assert.deepEqual(await gateList(admin, 'ticked'), []);
+
+  await tick(admin, 'B72UND');
+  await letPass(HOUR);
+  assert.equal(outcomeOf(await undo(admin, 'B72UND')), '404 not_found');
 });

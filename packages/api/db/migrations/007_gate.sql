@@ -30,6 +30,9 @@ create table gate_plates (
   sent_at timestamptz,
   sent_until timestamptz,
   removed_at timestamptz,
+  -- An admin's last tick at a manual gate. It has a time for as long as it can be undone.
+  tick text check (tick in ('recognised', 'not_recognised', 'removed')),
+  ticked_at timestamptz,
   -- Raised by each request that writes the row, so that a worker never writes over one.
   version int not null default 0,
   primary key (association_id, number)
@@ -37,6 +40,7 @@ create table gate_plates (
 create index on gate_plates (association_id, number) where gate_state = 'not_recognised';
 create index on gate_plates (association_id, number)
   where gate_state is null or answer is distinct from 'present';
+create index on gate_plates (association_id, number) where ticked_at is not null;
 
 -- What a barrier with no connection holds, going by its admins' ticks.
 create table manual_gate_plates (
@@ -45,5 +49,6 @@ create table manual_gate_plates (
   state text not null check (state in ('pending', 'present', 'rejected')),
   -- Stays true while the admins are asked again about a plate that they have entered.
   entered boolean not null default false,
+  entered_before_tick boolean not null default false,
   primary key (association_id, number)
 );

@@ -1,4 +1,4 @@
-import { GATE_LISTS } from '@ograda/shared/gate';
+import { GATE_LISTS, GATE_TICKS } from '@ograda/shared/gate';
 import { GATE_STATES } from '@ograda/shared/plates';
 import { z } from 'zod';
 
@@ -12,6 +12,7 @@ export const gateOverviewAnswer = z.strictObject({
 export const gateEntryAnswer = z.strictObject({
   number: z.string(),
   gateState: z.enum(GATE_STATES).nullable().describe('Null if no member or guest needs the plate'),
+  tick: z.enum(GATE_TICKS).nullable().describe("An admin's tick that can still be undone"),
   member: z
     .strictObject({ id: z.guid(), name: z.string().nullable(), unitLabel: z.string().nullable() })
     .nullable()

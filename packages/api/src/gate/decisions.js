@@ -62,9 +62,11 @@ export function settlePlate(plate, outcome, now) {
   const facts = { answer, isLost: !held && plate.answer, isUnsent: call && !reply };
   const sentAt = call === 'put' && reply ? now : null;
   const isGone = plate.owned && !plate.wanted && !answer;
+  const canUndoTick = answer === plate.answer && now - plate.tickedAt < HOUR;
   return {
     ...plate,
     answer,
+    tickedAt: canUndoTick ? plate.tickedAt : null,
     ...(plate.wanted ? labelOf(plate, facts, now) : NO_LABEL),
     ...(call && { owned: true, sentAt, sentUntil: plate.wantedUntil }),
     ...(isGone ? ownershipAfterRemoval(plate, now) : { removedAt: null }),

@@ -34,15 +34,24 @@ export const createManualGate = (db) => ({
 export const saveManualState = (tx, associationId, number, state) =>
   state
     ? tx.run(
-        `insert into manual_gate_plates values ($1, $2, $3, $3 = 'present')
+        `insert into manual_gate_plates as held values ($1, $2, $3, $3 = 'present')
          on conflict (association_id, number) do update
-           set state = excluded.state, entered = excluded.entered`,
+           set state = excluded.state, entered = excluded.entered, entered_before_tick = held.entered
+           where held.state <> excluded.state`,
         [associationId, number, state],
       )
     : tx.run('delete from manual_gate_plates where association_id = $1 and number = $2', [
         associationId,
         number,
       ]);
+
+/** Has a plate wait for its tick again. */
+export const reopenManualPlate = (tx, associationId, number) =>
+  tx.run(
+    `update manual_gate_plates set state = 'pending', entered = entered_before_tick
+     where association_id = $1 and number = $2`,
+    [associationId, number],
+  );
 
 /** A barrier that loses its connection still holds what it held. */
 export const startManualGate = (db, associationId) =>

@@ -5,13 +5,17 @@ import { manualGateSql, passAtGateSql } from './gate-sql.js';
 const UNSETTLED = `(g.gate_state is null or g.answer is distinct from 'present')`;
 
 const LIST_CONDITIONS = {
-  to_add: `g.gate_state is not null`,
+  to_add: `${UNSETTLED} and g.gate_state is not null`,
   to_remove: `g.gate_state is null and g.owned and g.answer is not null`,
-  foreign: `not g.owned and g.answer is not null`,
+  foreign: `${UNSETTLED} and not g.owned and g.answer is not null`,
+  ticked: `g.ticked_at is not null`,
 };
 
 const LIST_COUNTS = Object.entries(LIST_CONDITIONS)
-  .map(([list, holds]) => `'${list}', count(*) filter (where ${holds})`)
+  .map(
+    ([list, holds]) =>
+      `'${list}', (select count(*) from gate_plates g where g.association_id = $1 and ${holds})`,
+  )
   .join();
 
 /** How many plates wait for an admin to enter them or take them off by hand. */
@@ -26,8 +30,7 @@ export const readGateOverview = (db, associationId) =>
        'manual', site.manual is true,
        'answeredAt', iso(site.answered_at),
        'silentSince', iso(site.silent_since),
-       'counts', (select json_build_object(${LIST_COUNTS})
-         from gate_plates g where g.association_id = $1 and ${UNSETTLED}))
+       'counts', json_build_object(${LIST_COUNTS}))
      from associations a left join gate_sites site on site.association_id = a.id where a.id = $1`,
     [associationId],
   );
@@ -37,6 +40,7 @@ export async function listGateEntries(db, now, associationId, { list, cursor = '
   const rows = await db.rows(
     `select g.number as cursor, json_build_object(
        'number', g.number, 'gateState', g.gate_state,
+       'tick', case when ${LIST_CONDITIONS.ticked} then g.tick end,
        'member', (
          select json_build_object('id', m.id, 'name', u.name, 'unitLabel', m.unit_label)
          from memberships m join users u on u.id = m.user_id
@@ -51,7 +55,7 @@ export async function listGateEntries(db, now, associationId, { list, cursor = '
        where p.association_id = $2 and p.plate = g.number and ${passAtGateSql('p')}
        order by p.starts_at limit 1
      ) pass on own.id is null
-     where g.association_id = $2 and g.number > $3 and ${UNSETTLED} and ${LIST_CONDITIONS[list]}
+     where g.association_id = $2 and g.number > $3 and ${LIST_CONDITIONS[list]}
      order by g.number limit $4`,
     [now, associationId, cursor, limit + 1],
   );

@@ -19,7 +19,7 @@ export const listGatePlates = (db, now, { associationId, manual }) =>
   db.rows(
     `select number, w.number is not null as wanted, w.wanted_from, w.wanted_until,
        g.gate_state, g.gate_checked_at, g.checking_since, g.told_state, g.answer,
-       g.owned is true as owned, g.sent_at, g.sent_until, g.removed_at,
+       g.owned is true as owned, g.sent_at, g.sent_until, g.removed_at, g.ticked_at,
        coalesce(g.version, 0) as version
      from (${WANTED}) w
      full join (select * from gate_plates where association_id = $2) g using (number)`,
@@ -54,7 +54,7 @@ export const saveOwnership = (db, associationId, numbers) =>
   );
 
 const SETTLED = `gate_state, gate_checked_at, checking_since, told_state, answer, owned, sent_at,
-  sent_until, removed_at`;
+  sent_until, removed_at, ticked_at`;
 
 /** Saves the plates that no request has written since they were read, and returns their numbers. */
 export async function saveGatePlates(tx, associationId, plates) {
@@ -63,7 +63,7 @@ export async function saveGatePlates(tx, associationId, plates) {
      select $1, plate.* from jsonb_to_recordset($2) as plate (number text, version int,
        "gateState" text, "gateCheckedAt" timestamptz, "checkingSince" timestamptz,
        "toldState" text, answer text, owned boolean, "sentAt" timestamptz,
-       "sentUntil" timestamptz, "removedAt" timestamptz)
+       "sentUntil" timestamptz, "removedAt" timestamptz, "tickedAt" timestamptz)
      on conflict (association_id, number) do update
        set (${SETTLED}) = (${SETTLED.replace(/\w+/g, 'excluded.$&')})
        where g.version = excluded.version
@@ -89,11 +89,20 @@ export const saveAsChecking = (tx, associationId, number) =>
   );
 
 /** Writes nothing, and says so, unless the plate was asked for or is at the gate. */
-export const saveAnswer = (tx, associationId, number, answer) =>
+export const saveAnswer = (tx, associationId, number, { tick, answer }) =>
   tx.run(
-    `update gate_plates set answer = $3, version = version + 1
-     where association_id = $1 and number = $2 and (owned or answer is not null)`,
-    [associationId, number, answer],
+    `update gate_plates set answer = $4, tick = $5, ticked_at = ${NOW}, version = version + 1
+     where association_id = $2 and number = $3 and (owned or answer is not null)`,
+    [tx.now, associationId, number, answer, tick],
+  );
+
+/** Returns the tick that it took back, if there was one. The next visit mends the label. */
+export const saveTickUndone = (tx, associationId, number) =>
+  tx.value(
+    `update gate_plates set answer = case when tick = 'removed' then 'present' end,
+       ticked_at = null, told_state = null, version = version + 1
+     where association_id = $1 and number = $2 and ticked_at is not null returning tick`,
+    [associationId, number],
   );
 
 /** Writes nothing, and says so, unless the gate holds someone else's entry for the plate. */

@@ -1,7 +1,13 @@
 import { recordHistory } from '../history/queries.js';
 import { Refusal } from '../lib/refusal.js';
-import { saveManualState } from './manual-gate.js';
-import { listHolders, saveAnswer, saveAsChecking, saveTakeOver } from './queries.js';
+import { reopenManualPlate, saveManualState } from './manual-gate.js';
+import {
+  listHolders,
+  saveAnswer,
+  saveAsChecking,
+  saveTakeOver,
+  saveTickUndone,
+} from './queries.js';
 import { wakeSite } from './sites.js';
 
 // Each wakes the site first: like the worker, it then locks the site before any of its plates.
@@ -12,23 +18,43 @@ export async function startChecking(tx, associationId, number) {
   await saveAsChecking(tx, associationId, number);
 }
 
-async function saveTick(tx, associationId, number, state) {
-  if (!(await saveAnswer(tx, associationId, number, state))) throw new Refusal('not_found');
-  await saveManualState(tx, associationId, number, state);
+const ANSWER_FOR = { recognised: 'present', not_recognised: 'rejected', removed: null };
+
+async function saveTick(tx, associationId, number, tick) {
+  const answer = ANSWER_FOR[tick];
+  const isKnown = await saveAnswer(tx, associationId, number, { tick, answer });
+  if (!isKnown) throw new Refusal('not_found');
+  await saveManualState(tx, associationId, number, answer);
 }
 
-/** An admin's word that a manual barrier has taken a plate, or would not. */
-export async function answerByHand(tx, associationId, number, answer) {
+async function wakeManualSite(tx, associationId) {
   const { manual } = await wakeSite(tx, associationId);
   if (!manual) throw new Refusal('not_allowed');
-  await saveTick(tx, associationId, number, answer === 'recognised' ? 'present' : 'rejected');
+}
 
-  // A guest's plate is forgotten after a time, so only a member's goes into the history.
+/** A guest's plate is forgotten after a time, so only a member's goes into the history. */
+async function recordForOwner(tx, associationId, number, action) {
   const holders = await listHolders(tx, associationId, [number]);
   const membershipId = holders.find(({ entity }) => entity === 'plate')?.membershipId;
   if (!membershipId) return;
-  const action = `gate_${answer}`;
   await recordHistory(tx, { associationId, membershipId, action, details: { number } });
+}
+
+/** An admin's word that a manual barrier has taken a plate, or would not. */
+export async function answerByHand(tx, associationId, number, { answer }) {
+  await wakeManualSite(tx, associationId);
+  await saveTick(tx, associationId, number, answer);
+  await recordForOwner(tx, associationId, number, `gate_${answer}`);
+}
+
+/** Puts a plate that was ticked by mistake back on the list that it came from. */
+export async function undoTick(tx, associationId, number) {
+  await wakeManualSite(tx, associationId);
+  const tick = await saveTickUndone(tx, associationId, number);
+  if (!tick) throw new Refusal('not_found');
+  if (tick === 'removed') await saveManualState(tx, associationId, number, 'present');
+  else await reopenManualPlate(tx, associationId, number);
+  await recordForOwner(tx, associationId, number, 'gate_tick_undone');
 }
 
 /**
@@ -37,7 +63,7 @@ export async function answerByHand(tx, associationId, number, answer) {
  */
 export async function takeOffGate(tx, associationId, number) {
   const { manual } = await wakeSite(tx, associationId);
-  if (manual) return saveTick(tx, associationId, number, null);
+  if (manual) return saveTick(tx, associationId, number, 'removed');
 
   if (!(await saveTakeOver(tx, associationId, number))) throw new Refusal('not_found');
   await recordHistory(tx, { associationId, action: 'gate_removed', details: { number } });

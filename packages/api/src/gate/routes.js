@@ -5,11 +5,14 @@ import { pageAnswer, pageQuery } from '../lib/paging.js';
 import { Refusal } from '../lib/refusal.js';
 import { gateEntryAnswer, gateOverviewAnswer } from './answers.js';
 import { listGateEntries, readGateOverview } from './overview.js';
-import { answerByHand, takeOffGate } from './requests.js';
+import { answerByHand, takeOffGate, undoTick } from './requests.js';
 
-async function requireEntryNumber({ params }) {
+const changingEntry = (change) => async (request, reply) => {
+  const { subject, params, body } = request;
   if (!gateEntryField.safeParse(params.number).success) throw new Refusal('not_found');
-}
+  await request.transaction((tx) => change(tx, subject.associationId, params.number, body));
+  reply.code(204);
+};
 
 export async function routes(app, { db, clock }) {
   const config = { access: allow.admin('associations') };
@@ -43,14 +46,7 @@ export async function routes(app, { db, clock }) {
       body: gateAnswerSchema,
       response: { 204: z.null() },
     },
-    preHandler: requireEntryNumber,
-    async handler(request, reply) {
-      const { subject, params, body } = request;
-      await request.transaction((tx) =>
-        answerByHand(tx, subject.associationId, params.number, body.answer),
-      );
-      reply.code(204);
-    },
+    handler: changingEntry(answerByHand),
   });
 
   app.delete('/associations/:id/gate/plates/:number', {
@@ -59,11 +55,15 @@ export async function routes(app, { db, clock }) {
       summary: "Remove someone else's entry or, at a manual gate, say that a plate was taken off",
       response: { 204: z.null() },
     },
-    preHandler: requireEntryNumber,
-    async handler(request, reply) {
-      const { subject, params } = request;
-      await request.transaction((tx) => takeOffGate(tx, subject.associationId, params.number));
-      reply.code(204);
+    handler: changingEntry(takeOffGate),
+  });
+
+  app.delete('/associations/:id/gate/plates/:number/tick', {
+    config,
+    schema: {
+      summary: "Undo an admin's tick at a manual gate, within the hour",
+      response: { 204: z.null() },
     },
+    handler: changingEntry(undoTick),
   });
 }

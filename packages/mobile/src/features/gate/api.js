@@ -32,3 +32,10 @@ export const useGateAnswer = (associationId, number, options) =>
 
 export const useTakeOffGate = (associationId, number, options) =>
   useWrite({ send: () => api.delete(entryPath(associationId, number)), entities, ...options });
+
+export const useUndoTick = (associationId, number, options) =>
+  useWrite({
+    send: () => api.delete(`${entryPath(associationId, number)}/tick`),
+    entities,
+    ...options,
+  });

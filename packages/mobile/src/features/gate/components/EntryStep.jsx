@@ -1,10 +1,11 @@
 import { spacePlate } from '@ograda/shared/plates';
 import Check from 'lucide-react-native/icons/check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { askToConfirm, Button, ButtonRow, StatusPill } from '../../../components/ui';
 import { toastDone } from '../../../lib/toast';
-import { useGateAnswer, useTakeOffGate } from '../api';
+import { useGateAnswer, useTakeOffGate, useUndoTick } from '../api';
 
 /** Every row has the same buttons, so each is read out with its plate. */
 const PlateButton = ({ plate, label, ...props }) => (
@@ -76,10 +77,40 @@ function TakeOff({ associationId, manual, entry: { number, member } }) {
   );
 }
 
+const TICKS = {
+  recognised: { tone: 'good', words: 'entered' },
+  not_recognised: { tone: 'problem', words: 'refused' },
+  removed: { tone: 'good', words: 'takenOff' },
+};
+
+function UndoTick({ associationId, entry: { number, tick } }) {
+  const { t } = useTranslation('gate');
+  const plate = spacePlate(number);
+  const undo = useUndoTick(associationId, number, {
+    onSuccess: () => toastDone(t('undone', { plate })),
+  });
+
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-2.5">
+      <View>
+        <StatusPill tone={TICKS[tick].tone} label={t(TICKS[tick].words)} />
+      </View>
+      <PlateButton
+        plate={plate}
+        variant="plain"
+        icon={Undo2}
+        label={t('undo')}
+        onPress={() => undo.run()}
+      />
+    </View>
+  );
+}
+
 /** What the admin can do about a plate, or else what it is waiting for. */
 export function EntryStep({ list, ...props }) {
   const { t } = useTranslation('gate');
   const { manual, entry } = props;
+  if (list === 'ticked') return <UndoTick {...props} />;
   if (manual && list === 'to_add') return <EnterByHand {...props} />;
   if (manual || list === 'foreign') return <TakeOff {...props} />;
   if (entry.gateState !== 'not_recognised')

@@ -12,10 +12,12 @@ import { GateHealth } from './GateHealth';
 export function GateLists({ associationId, gate }) {
   const { t } = useTranslation('gate');
   const { manual, counts } = gate;
-  const [list, setList] = useState(GATE_LISTS.find((name) => counts[name] > 0) ?? 'to_add');
+  const firstWithWork = GATE_LISTS.find((name) => name !== 'ticked' && counts[name] > 0);
+  const [list, setList] = useState(firstWithWork ?? 'to_add');
+  const isInUse = (name) => counts[name] > 0 || list === name;
   // Ograda knows of other entries in a manual barrier only if it was once connected.
-  const showsForeign = !manual || counts.foreign > 0 || list === 'foreign';
-  const lists = GATE_LISTS.filter((name) => name !== 'foreign' || showsForeign);
+  const shown = { foreign: !manual || isInUse('foreign'), ticked: manual && isInUse('ticked') };
+  const lists = GATE_LISTS.filter((name) => shown[name] ?? true);
   const entries = useGateEntries(associationId, list);
 
   const plate = ({ number }) => <Plate number={number} />;
