@@ -182,3 +182,29 @@ test('CAMT.053 splits a batch, and leaves out what is not booked', async () => {
   assert.equal((await read(rows.join('')))[0].payer, 'Șerban & Fiii');
   assert.equal(await gistOf(rows.slice(0, 2)), 'damaged');
 });
+
+test('money that went out is never a credit, however the file tells the two apart', async () => {
+  const gistWith = (headers, cameIn, wentOut) =>
+    gistOf([`Data;Detalii;${headers}`, `14.01.2027;a;${cameIn}`, `15.01.2027;b;${wentOut}`]);
+  const pairs = [
+    'Suma trimisa;Suma primita',
+    'Sume debitoare;Sume creditoare',
+    'Ieșire;Intrare',
+    'Amount out;Amount in',
+    'Withdrawals;Deposits',
+  ];
+  for (const layout of [
+    ...pairs.map((headers) => [headers, '0,00;150,00', '20,00;0,00']),
+    ['Semn;Suma', '+;150', '-;20'],
+    ['DC;Suma', 'C;150', 'D;20'],
+    ['Suma;', '150;CR', '20;DR'],
+    ['Tip tranzactie (Debit/Credit);Suma', 'Credit;150', 'Debit;20'],
+    ['Tip;Suma', 'Transfer primit;150', 'Transfer trimis;20'],
+    ['Tip;Suma', 'Transfer;150', 'Comision;20'],
+    ['Tip;D/C;Suma', 'Plata instant;C;150', 'Comision;D;20'],
+    ['Tip;Amount in RON', '-;150', '-;-20'],
+  ]) {
+    assert.deepEqual(await gistWith(...layout), ['2027-01-14 150'], layout.join());
+  }
+  assert.equal(await gistWith('Suma dusa;Suma venita', '0;150', '20;0'), 'no_amount_column');
+});

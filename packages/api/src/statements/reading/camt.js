@@ -41,6 +41,7 @@ function readEntry(entry) {
   if (!date || !['CRDT', 'DBIT'].includes(entry.CdtDbtInd)) throw unreadable('damaged');
 
   return partsOf(entry).map(({ bani, currency, transfers }) => ({
+    layout: 'camt',
     date,
     bani: entry.CdtDbtInd === 'CRDT' ? bani : -bani,
     currency,

@@ -6,14 +6,22 @@ const LONGEST_HEADER = 80;
 
 const anyOf = (words) => new RegExp(`\\b(${words})\\b`);
 
+const SUM = '(sum[ae]|valoarea?|rulaje?|amount|money|paid)';
+// "Amount in" is what came in, and "Amount in RON" is any amount.
+const CAME_IN = '(money|paid) in|amount in$';
+
 // A header has the first of these meanings that fits it.
 const MEANINGS = Object.entries({
   balance: anyOf('sold\\w*|saldo|balan\\w+'),
   date: anyOf('data|date|datum|buchungstag'),
   other: anyOf('orig|original\\w*|comisio\\w+|fees?|curs|rate|tva|echivalent\\w*|limita'),
-  direction: /^(\w+ )?(debit credit|credit debit|d c|c d|db cr|dr cr|cr dr)( indicator)?$/,
-  credit: anyOf('credit(are|ata|s)?|(suma|rulaj) credito\\w+|incasa\\w+|intrari|(money|paid) in'),
-  debit: anyOf('debit(are|ata|s)?|(suma|rulaj) debito\\w+|plati|platita|iesiri|(money|paid) out'),
+  direction: anyOf('debit credit|credit debit|d ?c|c d|db ?cr|dr ?cr|cr ?dr|in out'),
+  credit: anyOf(
+    `credit(are|ata|s)?|incasa\\w+|intrar[ei]|deposits?|haben|${SUM} (credito\\w+|primit\\w*|received)|${CAME_IN}`,
+  ),
+  debit: anyOf(
+    `debit(are|ata|s)?|plati|platita|iesir[ei]|withdrawals?|soll|${SUM} (debito\\w+|trimis\\w*|sent|out)`,
+  ),
   amount: anyOf('suma|sume|valoarea?|amount|betrag'),
   currency: anyOf('valuta|moneda|currency|ccy|wahrung'),
   state: anyOf('starea?|status|state'),
@@ -26,7 +34,7 @@ const MEANINGS = Object.entries({
 });
 const DETAILS = anyOf(
   'detalii\\w*|descrier\\w+|explicati\\w+|referint\\w+|observatii|motiv\\w*|mesaj|informatii' +
-    '|details?|description|narrative|reference|memo|message|remittance|verwendungszweck',
+    '|details?|description|explanation|narrative|reference|memo|message|remittance|verwendungszweck',
 );
 
 // Among columns of one meaning, these win, in this order.
@@ -62,6 +70,7 @@ function readHeader(row) {
     titles: row,
     date: best('date'),
     amount: credit ?? best('amount'),
+    rivals: credit === undefined ? all('amount').filter((index) => index !== best('amount')) : [],
     debit: best('debit'),
     isCreditOnly: credit !== undefined,
     currency: best('currency'),

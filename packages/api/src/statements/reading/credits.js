@@ -9,6 +9,7 @@ import { possibleReferences } from './words.js';
 /**
  * @typedef {object} Credit An incoming line in RON.
  * @property {string} key The same for this line in every statement that words it the same.
+ * @property {string} layout The same for all files that date their lines in the same way.
  * @property {string} date
  * @property {number} bani
  * @property {string | null} payer
@@ -63,13 +64,14 @@ export async function readCredits(bytes, today) {
   if (incoming.length > MAX_CREDITS) throw unreadable('too_big');
 
   const seen = new Map();
-  return incoming.map(({ date, bani, otherText, ...wording }) => {
+  return incoming.map(({ layout, date, bani, otherText, ...wording }) => {
     const [payer, text] = [wording.payer, wording.text].map(tidy);
     // Only what survives being saved again in another encoding or with other separators.
     const identity = `${date} ${bani} ${(payer + text).replace(/[^a-z\d]/gi, '').toUpperCase()}`;
     seen.set(identity, (seen.get(identity) ?? 0) + 1);
     return {
       key: digestOf(`${identity} ${seen.get(identity)}`),
+      layout,
       date,
       bani,
       payer: payer || (PAYER_IN_TEXT.exec(text)?.[1] ?? null),

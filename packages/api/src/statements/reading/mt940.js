@@ -36,6 +36,7 @@ function readMovement({ line, rows: [value, ...more] }) {
 
   const bani = checkedBani(Number(amount.replace(',', '.')), { line, value: amount });
   return {
+    layout: 'mt940',
     date,
     bani: mark === 'C' || mark === 'RD' ? bani : -bani,
     payer: '',

@@ -1,7 +1,9 @@
-import { amountReader, currencyIn } from './amounts.js';
+import { digestOf } from '../../lib/secrets.js';
+import { currencyIn } from './amounts.js';
 import { columnsNamedBy, findHeader, missingColumn } from './columns.js';
 import { isDate, readDates } from './dates.js';
 import { unreadable } from './problems.js';
+import { readSignedAmounts } from './signs.js';
 import { plainWords, possibleReferences } from './words.js';
 
 const LONGEST_LABEL = 60;
@@ -11,9 +13,6 @@ const BALANCE_LABEL =
   /^(sold (initial|final|anterior|precedent|(de )?(deschidere|inchidere))|rulaj( total)?|total rulaje?|(opening|closing) balance)( zi| cont)?[\d ]*$/;
 const NOT_BOOKED =
   /^(pending|declined|failed|reverted|rejected|cancel|in (asteptare|curs|procesare)|respins|refuzat|anulat|esuat|blocat|ne(procesat|decontat))/;
-const DEBIT_MARK = /^(d|db|dr|dbit|debit|debitare|out|outgoing|iesire)$/;
-const SPENDING = /^(plat[ai]|comision|taxa|retragere|cumparare|payment|fee|withdrawal)\b/;
-const RECEIPT = /incas|primit|intrare|received|incoming/;
 const ACCOUNT_CURRENCY =
   /\b(?:(?:valuta|moneda|currency)(?: cont\w*)?|ro\d\d[a-z]{4}\w{16}) (ron|lei|euro?|usd|gbp|chf|huf|mdl)\b/;
 
@@ -83,28 +82,6 @@ function currencyOf({ row, columns, currency }) {
   return places.map(currencyIn).find(Boolean) ?? currency;
 }
 
-/** Signed bani. Where one column holds all amounts with no sign, another says which went out. */
-function readAmounts(transactions) {
-  const readAmount = amountReader(
-    transactions.flatMap(({ row, columns: { amount, debit, balances } }) =>
-      [amount, debit, ...balances].map((index) => row[index]),
-    ),
-  );
-  const amounts = transactions.map(({ row, columns, line }) =>
-    readAmount(cellAt(row, columns.amount), line),
-  );
-  const kinds = transactions.map(({ row, columns }) =>
-    columns.isCreditOnly ? [] : columns.kinds.map((index) => cellAt(row, index)),
-  );
-
-  const goesByWords =
-    amounts.every((bani) => bani >= 0) && kinds.some((cells) => hasCell(cells, RECEIPT));
-  const wentOut = (cells) =>
-    hasCell(cells, DEBIT_MARK) ||
-    (goesByWords && hasCell(cells, SPENDING) && !hasCell(cells, RECEIPT));
-  return amounts.map((bani, index) => (wentOut(kinds[index]) ? -Math.abs(bani) : bani));
-}
-
 /** The transactions in rows of cells, which are text or numbers. */
 export function readTable(rows, today) {
   const header = findHeader(rows);
@@ -118,12 +95,14 @@ export function readTable(rows, today) {
     transactions.map(({ row, columns, line }) => ({ line, value: cellAt(row, columns.date) })),
     today,
   );
-  const amounts = readAmounts(transactions);
+  const amounts = readSignedAmounts(transactions);
+  const layout = digestOf(plainWords(header.columns.titles.join(' ')));
 
   return transactions.map((transaction, index) => {
     const { payer, details, unknown } = transaction.columns;
     const described = details.length > 0 ? details : unknown;
     return {
+      layout,
       date: dates[index],
       bani: amounts[index],
       currency: currencyOf(transaction),
