@@ -1,4 +1,8 @@
-import { startTransfer, subscriptionOf } from '../packages/api/test/support/payments.js';
+import {
+  recordCash,
+  startTransfer,
+  subscriptionOf,
+} from '../packages/api/test/support/payments.js';
 import { sampleStatement, statementOf } from '../packages/api/test/support/statements.js';
 import { expect, expectAccessible, test } from './support/journey.js';
 
@@ -74,4 +78,39 @@ test('on a laptop, a file that cannot be read says why, and the next is a table'
   await expectAccessible(page);
   await row.press('Enter');
   await expect(page.getByRole('button', { name: 'Record for a member' })).toBeVisible();
+});
+
+test('the admin says whether a transfer is the money recorded as cash', async ({
+  api,
+  open,
+  errors,
+}) => {
+  errors.allow(/status of 400/);
+  const admin = await api.newAdmin();
+  const ana = await api.newResident(admin, { name: 'Ana Pop' });
+  await recordCash(admin, ana);
+  const page = await open(admin, '/admin/statement');
+  const lines = ['POP ANA', 'POP'].map((payer) => [today(), '50,00', 'parcare', payer]);
+  await chooseStatement(page, 'Choose statement', statementOf(lines));
+
+  await page.getByRole('button', { name: /Recorded as cash\?/ }).click();
+  await page.getByRole('button', { name: 'Say which it is' }).click();
+  await page.getByRole('radio', { name: 'Yes, add nothing' }).click();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Mark as checked' }).click();
+  await expect(page.getByText('1 transfer is left to check')).toBeVisible();
+
+  await recordCash(admin, ana);
+  await page.getByRole('button', { name: /No reference/ }).click();
+  await page.getByRole('button', { name: 'Record for a member' }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Ana Pop/ })
+    .click();
+  await page.getByRole('button', { name: /Record 50\sRON/ }).click();
+  await page.getByRole('radio', { name: 'No, it is other money' }).click();
+  await page.getByRole('button', { name: /Record 50\sRON/ }).click();
+  await expect(page.getByText('Everything in this statement is confirmed')).toBeVisible();
+  const { items } = await ana.read(`/memberships/${ana.membershipId}/payments`);
+  expect(items.map(({ method }) => method)).toEqual(['transfer', 'cash', 'cash']);
 });

@@ -18,6 +18,10 @@ export const creditRecordSchema = z.object({
   credit: countField(0, 999_999).describe("The credit's place in `credits`"),
   membershipId: idField,
   months: countField(1, MAX_MONTHS),
+  lookalike: z
+    .enum(['same', 'other'])
+    .optional()
+    .describe('Whether the line is the cash, or the line of another format, that it resembles'),
   pendingTransfer: z
     .enum(['same', 'other'])
     .optional()

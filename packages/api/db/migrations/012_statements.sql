@@ -5,6 +5,8 @@ create table statement_lines (
   key text collate "C" not null,
   payment_id uuid not null references payments,
   booked_on date not null,
+  -- The kind of file that gave the date. Another kind may give the same line another.
+  layout text not null,
   reference text collate "C",
   primary key (association_id, key)
 );

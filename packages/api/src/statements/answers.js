@@ -20,6 +20,10 @@ const creditAnswer = z.strictObject({
   months: z.int().nullable(),
   settledOn: z.iso.date().nullable(),
   linked: z.boolean().describe('Whether a payment holds the line. Settling links the others.'),
+  doubt: z
+    .enum(['cash', 'other_format'])
+    .nullable()
+    .describe('What an `already_settled` line only resembles. Settling leaves it to an admin.'),
   reversed: z.boolean().describe("Whether the line's payment was reversed"),
 });
 
@@ -44,6 +48,7 @@ export function toCreditAnswer({ named, payment, ...line }) {
     months: line.months ?? null,
     settledOn: payment?.settledOn ?? null,
     linked: line.isHeld,
+    doubt: line.doubt ?? null,
     reversed: payment?.status === 'reversed',
   };
 }

@@ -6,7 +6,10 @@ export const DAYS_TO_BOOK = 7;
 /** How long after the money came an admin may get round to settling it. */
 export const DAYS_TO_NOTICE = 45;
 // One format dates a line by its booking and another by its value, a weekend apart.
-const DAYS_BETWEEN_FORMATS = 4;
+export const DAYS_BETWEEN_FORMATS = 4;
+
+const areClose = (one, other) =>
+  Math.abs(daysBetween(one.date, other.date)) <= DAYS_BETWEEN_FORMATS;
 
 /** Whether a payment that holds no line was settled around the time of this one. */
 export function wasSettledAround(payment, { date }) {
@@ -16,15 +19,19 @@ export function wasSettledAround(payment, { date }) {
   return delay >= -DAYS_TO_BOOK && delay <= DAYS_TO_NOTICE;
 }
 
-/** Whether the line that a payment holds may be this one, worded by another kind of file. */
+/** Whether the line that a payment holds belongs in this file, and so is this one reworded. */
 export const holdsTwinOf = ({ line: held }, { date, named }, period) =>
   Boolean(held) &&
   held.reference === (named?.reference ?? null) &&
   held.date >= period.from &&
   held.date <= period.to &&
-  Math.abs(daysBetween(held.date, date)) <= DAYS_BETWEEN_FORMATS;
+  areClose(held, { date });
 
-function indexBy(items, keyOf) {
+/** Whether it holds a line from about that day, which only other kinds of file have shown. */
+export const holdsNeighbourOf = ({ line: held }, line) =>
+  Boolean(held) && !held.layouts.includes(line.layout) && areClose(held, line);
+
+export function indexBy(items, keyOf) {
   const groups = new Map();
   for (const item of items) {
     const key = keyOf(item);

@@ -1,6 +1,12 @@
 import { PENDING_DAYS } from '@ograda/shared/billing';
 import { MAX_MONTHS } from '@ograda/shared/limits';
-import { holdsTwinOf, indexPayments, wasSettledAround } from './lookalikes.js';
+import {
+  holdsNeighbourOf,
+  holdsTwinOf,
+  indexBy,
+  indexPayments,
+  wasSettledAround,
+} from './lookalikes.js';
 import { daysBetween } from './reading/dates.js';
 
 /**
@@ -11,9 +17,12 @@ import { daysBetween } from './reading/dates.js';
  * @property {object} [payment] The payment that is this money, if there is one yet.
  * @property {number} [months] What the money pays for.
  * @property {boolean} isHeld Whether `payment` holds the line's key already.
+ * @property {string} [doubt] Set if only an admin can tell whether `payment` is this money.
  */
 
 const MATCH_BY_STATUS = { pending: 'exact', succeeded: 'already_settled', reversed: 'none' };
+
+const doubtAbout = (payment) => (payment.line ? 'other_format' : 'cash');
 
 function toLine(credit, index, held) {
   const named = credit.references.flatMap(index.withReference);
@@ -56,31 +65,47 @@ export function matchCredits(credits, { payments, held, period, priceInBani }) {
     freeFor(line, candidates).find((payment) => holdsTwinOf(payment, line, period));
   const settledAmong = (line, candidates) =>
     twinAmong(line, candidates) ??
-    freeFor(line, candidates).find((payment) => wasSettledAround(payment, line));
+    freeFor(line, candidates).find((each) => !each.isCash && wasSettledAround(each, line));
+  const possibleAmong = (line, candidates) =>
+    freeFor(line, candidates).find(
+      (each) => holdsNeighbourOf(each, line) || (each.isCash && wasSettledAround(each, line)),
+    );
+  // When a run of equal lines is dated later, each takes the next one's payment and the last none.
+  const linesNaming = indexBy(lines, ({ named }) => named);
+  const leftOverFor = (line) =>
+    freeFor(line, holdersOf(line)).find((payment) =>
+      linesNaming(line.named).some(
+        (each) => each.bani === line.bani && holdsNeighbourOf(payment, each),
+      ),
+    );
+  const paymentsOfPayer = (line) =>
+    line.named ? index.ofPayer(line.named.payer?.id) : index.namedIn(line);
 
   function give(line, payment, match = MATCH_BY_STATUS[payment.status]) {
     taken.add(payment);
     Object.assign(line, { payment, match, months: payment.months });
   }
 
-  for (const findPayment of [
-    (line) => byId.get(held[line.key]),
-    (line) =>
-      twinAmong(
-        line,
-        holdersOf(line).filter((each) => each.line.date === line.date),
-      ),
-    (line) => twinAmong(line, holdersOf(line)),
-    (line) => line.named && pendingAmong(line, [line.named]),
-    (line) => line.named && settledAmong(line, [line.named]),
-    (line) => line.named && settledAmong(line, index.ofPayer(line.named.payer?.id)),
-    (line) => !line.named && settledAmong(line, index.namedIn(line)),
-  ]) {
+  function pair(findPayment, { inDoubt } = {}) {
     for (const line of oldestFirst) {
       const payment = !line.match && findPayment(line);
-      if (payment) give(line, payment);
+      if (!payment) continue;
+      give(line, payment);
+      if (inDoubt && payment.status === 'succeeded') line.doubt = doubtAbout(payment);
     }
   }
+
+  const holdersOnDayOf = (line) => holdersOf(line).filter((each) => each.line.date === line.date);
+  pair((line) => byId.get(held[line.key]));
+  pair((line) => twinAmong(line, holdersOnDayOf(line)));
+  pair((line) => twinAmong(line, holdersOf(line)));
+  pair((line) => possibleAmong(line, holdersOf(line)), { inDoubt: true });
+  pair(leftOverFor, { inDoubt: true });
+  pair((line) => line.named && pendingAmong(line, [line.named]));
+  pair((line) => line.named && settledAmong(line, [line.named]));
+  pair((line) => line.named && settledAmong(line, paymentsOfPayer(line)));
+  pair((line) => !line.named && settledAmong(line, paymentsOfPayer(line)));
+  pair((line) => possibleAmong(line, paymentsOfPayer(line)), { inDoubt: true });
 
   function matchNewMoney(line) {
     const { named } = line;
@@ -107,11 +132,13 @@ export function matchCredits(credits, { payments, held, period, priceInBani }) {
     /** @type {Line[]} */
     lines,
     pendingOf: (userId) => index.ofPayer(userId).find(({ status }) => status === 'pending'),
-    /** The user's settled payment that a line looks like, if no other line has it. */
-    lookalikeOf: (userId, line) =>
-      settledAmong(
-        line,
-        index.ofPayer(userId).filter(({ status }) => status === 'succeeded'),
-      ),
+    /** What a line for this user looks like, among settled payments that no other line has. */
+    lookalikesOf(userId, line) {
+      const settled = index.ofPayer(userId).filter(({ status }) => status === 'succeeded');
+      return {
+        sure: settledAmong(line, settled),
+        possible: line.doubt ? line.payment : possibleAmong(line, settled),
+      };
+    },
   };
 }

@@ -1,17 +1,18 @@
-import { DAYS_TO_BOOK, DAYS_TO_NOTICE } from './lookalikes.js';
+import { DAYS_BETWEEN_FORMATS, DAYS_TO_BOOK, DAYS_TO_NOTICE } from './lookalikes.js';
 
 /**
- * The transfers that a statement's credits may be about: those that they name, those that wait,
+ * The payments that a statement's credits may be about: those that they name, those that wait,
  * and those settled or booked around its dates. They come oldest first, the reversed ones last.
+ * Members' cash is among them, since an admin may have recorded a transfer as that.
  * The payer is a user, so that an old reference follows someone who left and joined again.
  */
-export const listRelatedTransfers = (db, associationId, { from, to }, references) =>
+export const listRelatedPayments = (db, associationId, { from, to }, references) =>
   db.value(
     `select coalesce(jsonb_agg(jsonb_build_object(
        'id', p.id, 'reference', p.reference, 'status', p.status, 'months', p.months,
        'bani', (p.amount_ron * 100)::bigint, 'createdOn', romanian_date(p.created_at),
        'settledOn', romanian_date(p.settled_at), 'reversedOn', romanian_date(p.reversed_at),
-       'line', to_jsonb(line),
+       'isCash', p.method = 'cash', 'line', to_jsonb(line),
        'payer', (
          select jsonb_build_object(
            'id', m.user_id, 'name', (select name from users where id = m.user_id),
@@ -22,8 +23,8 @@ export const listRelatedTransfers = (db, associationId, { from, to }, references
      ) order by p.status = 'reversed', line.date, p.settled_at), '[]')
      from payments p
      left join lateral (
-       select booked_on as date, reference from statement_lines
-       where payment_id = p.id order by booked_on limit 1
+       select booked_on as date, reference, array_agg(layout) over () as layouts
+       from statement_lines where payment_id = p.id order by booked_on limit 1
      ) line on true
      where p.id = any(array(
        select id from payments where reference = any($4)
@@ -34,8 +35,10 @@ export const listRelatedTransfers = (db, associationId, { from, to }, references
          and settled_at between $2::date - ${DAYS_TO_BOOK + 1} and $3::date + ${DAYS_TO_NOTICE + 1}
        union all
        select payment_id from statement_lines
-       where association_id = $1 and booked_on between $2 and $3
-     )) and p.association_id = $1 and p.method = 'transfer'`,
+       where association_id = $1
+         and booked_on between $2::date - ${DAYS_BETWEEN_FORMATS} and $3::date + ${DAYS_BETWEEN_FORMATS}
+     )) and p.association_id = $1 and (p.method = 'transfer' or line.date is not null
+       or (p.method = 'cash' and p.status = 'succeeded' and p.membership_id is not null))`,
     [associationId, from, to, references],
   );
 
@@ -55,8 +58,9 @@ export const findPriceInBani = (db, associationId) =>
 /** Gives each line to its `paymentId`. Only a reversed payment lets go of one. */
 export async function holdLines(tx, associationId, lines) {
   const held = await tx.run(
-    `insert into statement_lines as line (association_id, key, payment_id, booked_on, reference)
-     select $1, * from unnest($2::text[], $3::uuid[], $4::date[], $5::text[])
+    `insert into statement_lines as line
+       (association_id, key, payment_id, booked_on, layout, reference)
+     select $1, * from unnest($2::text[], $3::uuid[], $4::date[], $5::text[], $6::text[])
      on conflict (association_id, key) do update set payment_id = excluded.payment_id
      where (select status from payments where id = line.payment_id) = 'reversed'`,
     [
@@ -64,6 +68,7 @@ export async function holdLines(tx, associationId, lines) {
       lines.map((line) => line.key),
       lines.map((line) => line.paymentId),
       lines.map((line) => line.date),
+      lines.map((line) => line.layout),
       lines.map((line) => line.named?.reference),
     ],
   );

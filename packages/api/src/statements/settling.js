@@ -4,7 +4,7 @@ import { cancelPayments, recordPayments, settlePayments } from '../billing/settl
 import { lockAssociation, lockMembership } from '../lib/locks.js';
 import { Refusal } from '../lib/refusal.js';
 import { matchCredits } from './matching.js';
-import { findPriceInBani, holdLines, listRelatedTransfers, mapHeldLines } from './queries.js';
+import { findPriceInBani, holdLines, listRelatedPayments, mapHeldLines } from './queries.js';
 
 /** Matches credits against the association's payments as they are now. */
 export async function matchStatement(db, associationId, credits) {
@@ -13,7 +13,7 @@ export async function matchStatement(db, associationId, credits) {
   const references = credits.flatMap((credit) => credit.references);
   // Lines first: each payment that holds one is then sure to be read, even with no lock.
   const held = await mapHeldLines(db, associationId, period);
-  const payments = await listRelatedTransfers(db, associationId, period, references);
+  const payments = await listRelatedPayments(db, associationId, period, references);
   const priceInBani = await findPriceInBani(db, associationId);
   return matchCredits(credits, { payments, held, period, priceInBani });
 }
@@ -55,12 +55,12 @@ async function settleChosen(tx, associationId, credits, choose) {
   return { settled, lines };
 }
 
-/** Settles exact lines and renewals, and links those that were settled some other way. */
+/** Settles exact lines and renewals, and links those that were surely settled some other way. */
 export const settleStatement = (tx, associationId, credits, { except = '' }) =>
   settleChosen(tx, associationId, credits, ({ lines }) => {
     const leftOut = new Set(except.split(','));
-    const isDue = ({ match, isHeld }) =>
-      READY_MATCHES.includes(match) || (match === 'already_settled' && !isHeld);
+    const isDue = ({ match, isHeld, doubt }) =>
+      READY_MATCHES.includes(match) || (match === 'already_settled' && !isHeld && !doubt);
     return lines
       .filter((line, place) => isDue(line) && !leftOut.has(String(place)))
       .map((line) => ({ ...line, membershipId: line.named?.payer?.membershipId }));
@@ -68,20 +68,22 @@ export const settleStatement = (tx, associationId, credits, { except = '' }) =>
 
 /** Counts one credit for the member whom an admin chose. */
 export const recordCredit = (tx, associationId, credits, choice) =>
-  settleChosen(tx, associationId, credits, async ({ lines, lookalikeOf, pendingOf }) => {
-    const { membershipId, months, pendingTransfer } = choice;
+  settleChosen(tx, associationId, credits, async ({ lines, lookalikesOf, pendingOf }) => {
+    const { membershipId, months, lookalike, pendingTransfer } = choice;
     const line = lines[choice.credit];
     if (!line) throw new Refusal('invalid', { fields: { credit: 'too_big' } });
     const member = await lockMembership(tx, membershipId);
     if (member?.associationId !== associationId || !member.live) throw new Refusal('not_found');
     if (member.status === 'pending') throw new Refusal('proof_needed');
 
-    if (line.match === 'already_settled') {
+    if (line.match === 'already_settled' && !line.doubt) {
       if (line.payment.payer?.id !== member.userId) throw new Refusal('already_decided');
       return line.isHeld ? [] : [line];
     }
-    const lookalike = lookalikeOf(member.userId, line);
-    if (lookalike) return [{ ...line, payment: lookalike }];
+    const { sure, possible } = lookalikesOf(member.userId, line);
+    if (possible && lookalike === 'same') return [{ ...line, payment: possible }];
+    if (sure) return [{ ...line, payment: sure }];
+    if (possible && !lookalike) throw new Refusal('invalid', { fields: { lookalike: 'required' } });
 
     const pending = pendingOf(member.userId);
     if (pending && !pendingTransfer) throw new Refusal('transfer_pending');

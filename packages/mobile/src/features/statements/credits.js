@@ -2,8 +2,8 @@ import { READY_MATCHES } from '@ograda/shared/statements';
 
 export const CREDIT_GROUPS = ['ready', 'unclear', 'settled'];
 
-function groupOf({ match }, leftOut) {
-  if (match === 'already_settled') return 'settled';
+function groupOf({ match, doubt }, leftOut) {
+  if (match === 'already_settled' && !doubt) return 'settled';
   return READY_MATCHES.includes(match) && !leftOut ? 'ready' : 'unclear';
 }
 
@@ -21,7 +21,8 @@ export const sumOfCredits = (credits) =>
   credits.reduce((bani, { amountRon }) => bani + Math.round(amountRon * 100), 0) / 100;
 
 /** The key under which a credit's state is worded. */
-export function stateOfCredit({ match, leftOut, reversed, reference }) {
+export function stateOfCredit({ match, doubt, leftOut, reversed, reference }) {
+  if (doubt) return doubt;
   if (leftOut) return 'left_out';
   if (reversed) return 'reversed';
   return match === 'none' && reference ? 'closed' : match;

@@ -16,6 +16,8 @@ const LOOKS = {
   renewal: { tone: 'accent', icon: Repeat },
   already_settled: { tone: 'good', icon: CheckCheck },
   amount_differs: { tone: 'waiting', icon: EqualNot },
+  cash: { tone: 'waiting', icon: CircleQuestionMark },
+  other_format: { tone: 'waiting', icon: CircleQuestionMark },
   reversed: { tone: 'problem', icon: Undo2 },
   none: { icon: CircleQuestionMark },
   closed: { icon: CircleQuestionMark },

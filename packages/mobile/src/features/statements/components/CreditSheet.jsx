@@ -42,11 +42,12 @@ export function CreditSheet({ statement, credit, onToggle, onClose }) {
   const frame = { title: formatRon(amountRon), text: joinFacts(formatDay(date), payer), onClose };
   if (isRecording) return <RecordCredit statement={statement} credit={credit} {...frame} />;
 
+  const action = credit.doubt ? 'record.decide' : 'record.forMember';
   const footer = group !== 'settled' && (
     <>
       <Button
         variant={group === 'ready' ? 'plain' : 'accent'}
-        label={t(group === 'ready' ? 'record.forAnother' : 'record.forMember')}
+        label={t(group === 'ready' ? 'record.forAnother' : action)}
         onPress={() => setRecording(true)}
       />
       {(group === 'ready' || leftOut) && (

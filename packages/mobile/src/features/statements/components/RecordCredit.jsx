@@ -42,6 +42,20 @@ function PendingQuestion({ transfer, value, onChange }) {
   );
 }
 
+function LookalikeQuestion({ credit: { doubt, settledOn }, value, onChange }) {
+  const { t } = useTranslation('statements');
+  const options = ['same', 'other'].map((value) => ({ value, label: t(`lookalike.${value}`) }));
+  const label = t('lookalike.question');
+  return (
+    <Section label={label}>
+      <Text variant="detail" className="px-1">
+        {doubt ? t(`explained.${doubt}`, { day: formatDay(settledOn) }) : t('lookalike.text')}
+      </Text>
+      <Choices label={label} options={options} value={value} onChange={onChange} />
+    </Section>
+  );
+}
+
 function MonthsPaid({ credit, quote, value, onChange }) {
   const { t } = useTranslation('statements');
   const amounts = { cost: formatRon(quote.amountRon), amount: formatRon(credit.amountRon) };
@@ -75,15 +89,21 @@ const nearestMonths = (amountRon, price) =>
 export function RecordCredit({ statement, credit, ...frame }) {
   const { t } = useTranslation('statements');
   const { id: associationId, pricePerMonthRon } = useMembership().association;
-  const isOwnReference = credit.match === 'amount_differs' && credit.member?.id;
-  const [member, setMember] = useState(isOwnReference ? credit.member : null);
+  const knowsMember = (credit.match === 'amount_differs' || credit.doubt) && credit.member?.id;
+  const [member, setMember] = useState(knowsMember ? credit.member : null);
   const [months, setMonths] = useState(nearestMonths(credit.amountRon, pricePerMonthRon));
   const [pendingTransfer, setPendingTransfer] = useState();
+  const [hasLookalike, setHasLookalike] = useState(Boolean(credit.doubt));
+  const [lookalike, setLookalike] = useState();
 
   const record = useRecordCredit(statement, {
     onSuccess({ settled }) {
       frame.onClose();
       toastDone(t(settled > 0 ? 'billing:record.done' : 'record.linked'));
+    },
+    onError({ fields }) {
+      if (fields?.lookalike) setHasLookalike(true);
+      return Boolean(fields?.lookalike);
     },
   });
   const choice = { membershipId: member?.id, months };
@@ -95,6 +115,8 @@ export function RecordCredit({ statement, credit, ...frame }) {
   function chooseMember(chosen) {
     setMember(chosen);
     setPendingTransfer(undefined);
+    setHasLookalike(Boolean(credit.doubt));
+    setLookalike(undefined);
   }
 
   if (!member) {
@@ -105,12 +127,15 @@ export function RecordCredit({ statement, credit, ...frame }) {
     );
   }
 
+  const isNewMoney = !hasLookalike || lookalike === 'other';
+  const hasTerms = quote.data && (!quote.data.pendingTransferId || pendingTransfer);
+  const amount = formatRon(credit.amountRon);
   const footer = (
     <Button
-      label={t('billing:record.amount', { amount: formatRon(credit.amountRon) })}
-      disabled={!quote.data || (quote.data.pendingTransferId && !pendingTransfer)}
+      label={isNewMoney ? t('billing:record.amount', { amount }) : t('markChecked')}
+      disabled={isNewMoney ? !hasTerms : !lookalike}
       busy={record.isPending}
-      onPress={() => record.run({ ...choice, credit: credit.id, pendingTransfer })}
+      onPress={() => record.run({ ...choice, credit: credit.id, lookalike, pendingTransfer })}
     />
   );
   function renderTerms(terms) {
@@ -134,7 +159,10 @@ export function RecordCredit({ statement, credit, ...frame }) {
           }
         />
       </RowGroup>
-      <QuoteView query={quote}>{renderTerms}</QuoteView>
+      {hasLookalike && (
+        <LookalikeQuestion credit={credit} value={lookalike} onChange={setLookalike} />
+      )}
+      {isNewMoney && <QuoteView query={quote}>{renderTerms}</QuoteView>}
     </Sheet>
   );
 }
