@@ -23,6 +23,7 @@ const ROUTES = {
     POST /associations/{id}/statements, POST /associations/{id}/statements/settle,
     POST /associations/{id}/statements/record,
     GET /associations/{id}/gate, GET /associations/{id}/gate/plates,
+    DELETE /associations/{id}/gate/plates/{number}/tick,
     PUT DELETE /associations/{id}/gate/plates/{number}, GET /associations/{id}/plate-lookup,
     GET /associations/{id}/ticket-counts, POST /associations/{id}/announcements`,
   payingForTheResident: `GET /associations/{id}/quote, POST /payments`,
