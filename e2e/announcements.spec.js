@@ -1,3 +1,4 @@
+import { unreadKindsOf } from '../packages/api/test/support/unread.js';
 import { expect, expectAccessible, test } from './support/journey.js';
 
 test("an announcement appears on a resident's screen, and goes when taken down", async ({
@@ -5,7 +6,8 @@ test("an announcement appears on a resident's screen, and goes when taken down",
   open,
 }) => {
   const admin = await api.newAdmin();
-  const reader = await open(await api.newResident(admin), '/announcements');
+  const ana = await api.newResident(admin);
+  const reader = await open(ana, '/announcements');
   await expect(reader.getByText('No announcements yet')).toBeVisible();
 
   const writer = await open(admin, '/announcements');
@@ -20,6 +22,7 @@ test("an announcement appears on a resident's screen, and goes when taken down",
   await expect(reader.getByText('From 9 to 14, in <b>all</b> stairs.')).toBeVisible();
   await expect(reader.getByRole('button', { name: /New announcement|Take down/ })).toHaveCount(0);
   await expectAccessible(reader);
+  await expect.poll(() => unreadKindsOf(ana)).toEqual(['doc_decided']);
 
   await writer.getByRole('button', { name: 'Take down “No water on Friday”' }).click();
   await writer.getByRole('dialog').getByRole('button', { name: 'Take down' }).click();

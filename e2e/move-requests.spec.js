@@ -1,3 +1,4 @@
+import { unreadKindsOf } from '../packages/api/test/support/unread.js';
 import { expect, expectAccessible, test } from './support/journey.js';
 
 async function askFor(page, plate) {
@@ -27,6 +28,9 @@ test('a blocked resident gets "On my way", and only the admin sees who is who', 
   await expect(asker.getByRole('main').getByText('The driver is on the way')).toBeVisible();
   await expect(asker.getByText('Mihai')).toHaveCount(0);
   await expect(owner.getByText('Elena')).toHaveCount(0);
+  for (const person of [mihai, elena]) {
+    await expect.poll(() => unreadKindsOf(person)).not.toContain('move_request');
+  }
 
   const laptop = await open(admin, '/move-requests', { viewport: { width: 1280, height: 800 } });
   await expect(laptop.getByRole('button', { name: 'Call Elena Neagu' })).toBeVisible();

@@ -54,12 +54,13 @@ export const markOneRead = (db, now, userId, id) =>
     [now, userId, id],
   );
 
-/** Marks all of a user's notifications as read or, given `refId`, those about one thing. */
-export const markManyRead = (db, now, userId, refId = null) =>
+/** Marks a user's notifications as read: all, or those that fit whatever is given. */
+export const markManyRead = (db, now, userId, { refId, kind, associationId }) =>
   db.run(
     `update notifications set read_at = ${NOW}
-     where user_id = $2 and read_at is null and ref_id = coalesce($3, ref_id)`,
-    [now, userId, refId],
+     where user_id = $2 and read_at is null and ref_id = coalesce($3, ref_id)
+       and kind = coalesce($4, kind) and association_id = coalesce($5, association_id)`,
+    [now, userId, refId, kind, associationId],
   );
 
 /** Takes mail that is due. If the worker dies with it, it is due again when the lease ends. */

@@ -1,4 +1,5 @@
 import { idField, lineField } from '@ograda/shared/fields';
+import { NOTIFICATION_REFS } from '@ograda/shared/notifications';
 import { z } from 'zod';
 import { allow } from '../lib/access-rules.js';
 import { pageAnswer, pageOf, pageQuery } from '../lib/paging.js';
@@ -55,12 +56,18 @@ export async function routes(app, { db, clock }) {
   app.post('/notifications/read', {
     config: { access: allow.signedIn },
     schema: {
-      summary: 'Mark all notifications as read, or those about one thing',
-      body: z.object({ refId: idField.optional() }),
+      summary: 'Mark all notifications as read, or those of one thing, kind or association',
+      body: z
+        .object({
+          refId: idField,
+          kind: z.enum(Object.keys(NOTIFICATION_REFS)),
+          associationId: idField,
+        })
+        .partial(),
       response: { 204: z.null() },
     },
     async handler({ caller, body }, reply) {
-      await markManyRead(db, clock.now(), caller.userId, body.refId);
+      await markManyRead(db, clock.now(), caller.userId, body);
       reply.code(204);
     },
   });

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, PagedList, Screen } from '../../../components/ui';
 import { useMembership } from '../../../contexts/Membership';
+import { useMarkSeen } from '../../notifications/use-mark-seen';
 import { useAnnouncementBoard } from '../api';
 import { AnnouncementRow } from './AnnouncementRow';
 import { WriteAnnouncement } from './WriteAnnouncement';
@@ -13,6 +14,7 @@ export function AnnouncementBoard() {
   const { association, isAdmin } = useMembership();
   const announcements = useAnnouncementBoard();
   const [writing, setWriting] = useState(false);
+  useMarkSeen({ kind: 'announcement', associationId: association.id }, announcements.isSuccess);
 
   return (
     <Screen

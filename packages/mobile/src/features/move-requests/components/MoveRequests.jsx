@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Screen, Section } from '../../../components/ui';
 import { useMembership } from '../../../contexts/Membership';
+import { useMarkSeen } from '../../notifications/use-mark-seen';
 import { useMoveRequests } from '../api';
 import { AllRequests } from './AllRequests';
 import { AskToMove } from './AskToMove';
@@ -13,6 +14,7 @@ export function MoveRequests() {
   const { association, isAdmin, view, switchTo } = useMembership();
   const showsAll = view === 'admin';
   const query = useMoveRequests(showsAll ? 'all' : 'own');
+  useMarkSeen({ kind: 'move_request', associationId: association.id }, query.isSuccess);
   const List = showsAll ? AllRequests : OwnRequests;
   const waiting = query.data?.items.filter(waitsForUser) ?? [];
   const isOnlyForAsking = !showsAll && waiting.length === 0;
