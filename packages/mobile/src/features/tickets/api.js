@@ -1,13 +1,7 @@
-import { focusManager } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useEffect, useSyncExternalStore } from 'react';
 import { api } from '../../lib/api';
-import { useOnline } from '../../lib/connection';
 import { findListed } from '../../lib/listed';
-import { refreshEntities } from '../../lib/query-client';
 import { usePagedRead, useRead } from '../../lib/reads';
 import { useWrite } from '../../lib/writes';
-import { useUnreadTotal } from '../notifications/api';
 
 const entities = ['ticket'];
 
@@ -40,23 +34,3 @@ export const useReplyToTicket = (ticketId, options) =>
 
 export const useSetTicketStatus = (id, options) =>
   useWrite({ send: (status) => api.patch(`/tickets/${id}`, { status }), entities, ...options });
-
-const useInForeground = () =>
-  useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-
-/** While a thread is on show, what was notified about it counts as read. */
-export function useMarkTicketSeen(id, newestMessageId) {
-  const isFocused = useIsFocused();
-  const inForeground = useInForeground();
-  const online = useOnline();
-  const shouldMark = useUnreadTotal() > 0 && isFocused && inForeground && online;
-
-  useEffect(() => {
-    if (!shouldMark) return;
-    // What could not be marked stays unread, which needs no message.
-    api.post('/notifications/read', { refId: id }).then(
-      () => refreshEntities(['notification']),
-      () => {},
-    );
-  }, [id, newestMessageId, shouldMark]);
-}

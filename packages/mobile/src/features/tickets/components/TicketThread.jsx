@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { Button, QueryView, Skeleton, Text } from '../../../components/ui';
 import { useRefreshControl } from '../../../components/ui/use-refresh';
-import { useMarkTicketSeen } from '../api';
+import { useMarkSeen } from '../../notifications/use-mark-seen';
 import { useStayAtEnd } from '../use-stay-at-end';
 import { ThreadEntry } from './ThreadEntry';
 import { TicketSummary } from './TicketSummary';
@@ -16,7 +16,7 @@ export function TicketThread({ ticket, messages, reader }) {
   const entries = [...(messages.data?.items ?? [])].reverse();
   const newest = entries.at(-1);
   const stayAtEnd = useStayAtEnd({ lastId: newest?.id, isOwn: newest?.senderId === reader.userId });
-  useMarkTicketSeen(ticket.id, newest?.id);
+  useMarkSeen({ refId: ticket.id });
 
   const head = (
     <View className="gap-3 pt-1">
