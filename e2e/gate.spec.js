@@ -29,6 +29,9 @@ test("at a barrier with no connection, the admin's tick is what the resident see
   await gate.getByRole('button', { name: 'Taken off: B 123 ABC' }).click();
   await expect(gate.getByText('Nothing to take off')).toBeVisible();
 
+  await postPlate(ana, 'B10NEW');
+  await gate.getByRole('radio', { name: 'To add · 1' }).click();
+  await expect(gate.getByRole('button', { name: 'Entered: B 10 NEW' })).toBeVisible();
   await gate.getByRole('radio', { name: 'Ticked · 1' }).click();
   await gate.getByRole('button', { name: 'Undo: B 123 ABC' }).click();
   await expect(gate.getByRole('radio', { name: 'To take off · 1' })).toBeVisible();

@@ -1,6 +1,6 @@
 import { GATE_LISTS } from '@ograda/shared/gate';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chips, EmptyState, PagedList, Plate } from '../../../components/ui';
@@ -19,11 +19,16 @@ export function GateLists({ associationId, gate }) {
   const shown = { foreign: !manual || isInUse('foreign'), ticked: manual && isInUse('ticked') };
   const lists = GATE_LISTS.filter((name) => shown[name] ?? true);
   const entries = useGateEntries(associationId, list);
+  // Rows outlast a change of list for a moment, and must keep their own list's buttons.
+  const items = useMemo(
+    () => entries.data?.items.map((entry) => ({ ...entry, id: entry.number, list })),
+    [entries.data, list],
+  );
 
   const plate = ({ number }) => <Plate number={number} />;
-  const reason = (entry) => <EntryReason list={list} entry={entry} />;
+  const reason = (entry) => <EntryReason list={entry.list} entry={entry} />;
   const step = (entry) => (
-    <EntryStep associationId={associationId} manual={manual} list={list} entry={entry} />
+    <EntryStep associationId={associationId} manual={manual} list={entry.list} entry={entry} />
   );
   const options = lists.map((value) => ({
     value,
@@ -34,7 +39,7 @@ export function GateLists({ associationId, gate }) {
   return (
     <PagedList
       query={entries}
-      items={entries.data?.items.map((entry) => ({ ...entry, id: entry.number }))}
+      items={items}
       header={
         <>
           <GateHealth gate={gate} />
