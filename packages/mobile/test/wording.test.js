@@ -32,6 +32,11 @@ test('an error is told by its limit, by its code in any feature, or else in gene
   expect(explainField('code_not_valid')).toBe('Code not valid');
 });
 
+test("a user's text stays as it was typed", () => {
+  const name = '{{role}} <Tei> & $t(save)';
+  expect(i18n.t('home:picker.open', { name, role: 'Admin' })).toContain(`${name} Admin.`);
+});
+
 describe('Home', () => {
   const t = i18n.getFixedT('en', 'home');
   const plates = { total: 2, notRecognised: 0 };

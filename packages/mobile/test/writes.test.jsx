@@ -4,7 +4,9 @@ import { api } from '../src/lib/api';
 import { queryClient } from '../src/lib/query-client';
 import { beginSession, currentSession } from '../src/lib/session';
 import { useWrite } from '../src/lib/writes';
-import { act, answerRequests, refusal, USER } from './support/app';
+import { act, answerRequests, refusal, settle, USER } from './support/app';
+
+jest.useFakeTimers();
 
 function plateWrite(...answers) {
   const requests = answerRequests({ 'POST /plates': () => answers.shift() });
@@ -13,8 +15,10 @@ function plateWrite(...answers) {
     { wrapper: (props) => <QueryClientProvider client={queryClient} {...props} /> },
   );
   return {
-    run: (...numbers) =>
-      act(() => Promise.all(numbers.map((number) => result.current.run(number)))),
+    run(...numbers) {
+      numbers.forEach((number) => result.current.run(number));
+      return settle();
+    },
     sentIds: () => requests.map(({ body }) => body.id),
   };
 }

@@ -1,4 +1,5 @@
 import './plural-rules';
+import { startPlainSentences } from '@ograda/shared/sentences';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { LOCALE_FILES } from '../../locales';
@@ -15,15 +16,11 @@ export const NAMESPACES = Object.keys(resources[FALLBACK_LANGUAGE]);
 
 export const i18n = createInstance();
 
-i18n.use(initReactI18next).init({
+startPlainSentences(i18n.use(initReactI18next), {
   resources,
   lng: FALLBACK_LANGUAGE,
-  fallbackLng: FALLBACK_LANGUAGE,
   ns: NAMESPACES,
   defaultNS: 'common',
   fallbackNS: 'common',
   initAsync: false,
-  showSupportNotice: false,
-  // React and the `html` tag do the escaping.
-  interpolation: { escapeValue: false },
 });
