@@ -38,7 +38,7 @@ test('members are filtered with live counts and reasons, and found by any detail
 }) => {
   const { admin, elena, pay } = await livedInAssociation(api);
   const page = await open(admin, '/admin');
-  await page.getByRole('link', { name: '2 Need contact' }).click();
+  await page.getByRole('link', { name: '2 Needs contact' }).click();
 
   await expect(memberRows(page)).toHaveText([
     /Elena Neagu.*Expired \d+ days ago/,

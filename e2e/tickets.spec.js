@@ -70,7 +70,7 @@ test('the form says what it cannot take, and keeps what was typed', async ({ api
   await expect(page.getByRole('button', { name: 'Choose photos' })).toBeHidden();
   await page.getByRole('button', { name: 'Remove Photo 2' }).click();
   await page.getByRole('button', { name: 'Use my location' }).click();
-  await expect(page.getByText('Ograda may not use your location.')).toBeVisible();
+  await expect(page.getByText('Ograda is not allowed to use your location.')).toBeVisible();
 
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Keep editing' }).click();

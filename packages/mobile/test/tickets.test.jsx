@@ -21,7 +21,7 @@ test('with the location denied, a pin on the map takes its place', async () => {
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ status: 'denied' });
   const app = await openForm();
   await press('Use my location');
-  expect(screen.getByText(/may not use your location. Set a pin/)).toBeOnTheScreen();
+  expect(screen.getByText(/is not allowed to use your location. Set a pin/)).toBeOnTheScreen();
 
   await press('Set a pin');
   const map = screen.getByLabelText('Map');

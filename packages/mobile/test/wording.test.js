@@ -51,7 +51,7 @@ describe('Home', () => {
       'One of your cars',
       { subscription: expired, home: { plates: { total: 2, notRecognised: 1 } } },
     ],
-    ['has ended', { subscription: expired }],
+    ['has expired', { subscription: expired }],
     ['ends today', { subscription: paidTo('2027-01-28') }],
     ['ends in 7 days', { subscription: paidTo('2027-02-04') }],
     ['transfer', { subscription: expired, home: { plates, transferPending: true } }],

@@ -23,7 +23,11 @@ async function titlesAt(moment, person = ana) {
 }
 
 test('two workers send each notice once, from 09:00: 7 days before, 1 day before and on the day', async () => {
-  const all = ['Parking ends soon', 'Parking ends tomorrow', 'Parking ends today'];
+  const all = [
+    'Parking subscription ends soon',
+    'Parking subscription ends tomorrow',
+    'Parking subscription ends today',
+  ];
   const sentBy = {
     '2027-04-03T05:59:00Z': 0,
     '2027-04-03T06:00:00Z': 1,
@@ -54,7 +58,7 @@ test("after downtime only the latest notice is sent, worded for that day in the 
   assert.deepEqual(await titlesAt('2027-04-12T08:00:00Z'), ['Abonamentul de parcare a expirat']);
   assert.equal(
     (await noticesOf(ana, 'sub_'))[0].text,
-    'Parcarea a fost plătită până pe 10 aprilie 2027. Puteți plăti lunile următoare din Parcare.',
+    'Parcarea a fost plătită până pe 10 aprilie 2027. Puteți plăti lunile următoare în secțiunea „Parcare”.',
   );
 });
 
@@ -80,7 +84,9 @@ test('under collective billing an admin gets one notice per date, not one per re
   await payForAllFlats(admin, { uncoveredOnly: true });
 
   for (const person of [admin, ana, ...neighbours]) {
-    assert.deepEqual(await titlesAt('2027-04-03T08:00:00Z', person), ['Parking ends soon']);
+    assert.deepEqual(await titlesAt('2027-04-03T08:00:00Z', person), [
+      'Parking subscription ends soon',
+    ]);
   }
   assert.equal((await noticesOf(admin, 'sub_'))[0].refId, admin.associationId);
 });
@@ -90,7 +96,9 @@ test('a newcomer hears nothing of paid time that ended before they came', async 
   await payForAllFlats(admin);
   clock.set('2027-04-10T08:00:00Z');
   const justInTime = await newResident(admin, { unitLabel: '1' });
-  assert.deepEqual(await titlesAt('2027-04-10T09:00:00Z', justInTime), ['Parking ends today']);
+  assert.deepEqual(await titlesAt('2027-04-10T09:00:00Z', justInTime), [
+    'Parking subscription ends today',
+  ]);
 
   clock.set('2027-07-01T08:00:00Z');
   const newcomer = await newResident(admin, { unitLabel: '1' });
