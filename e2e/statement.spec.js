@@ -108,7 +108,7 @@ test('the admin says whether a transfer is the money recorded as cash', async ({
     .getByRole('button', { name: /Ana Pop/ })
     .click();
   await page.getByRole('button', { name: /Record 50\sRON/ }).click();
-  await page.getByRole('radio', { name: 'No, it is other money' }).click();
+  await page.getByRole('radio', { name: 'No, it is a different payment' }).click();
   await page.getByRole('button', { name: /Record 50\sRON/ }).click();
   await expect(page.getByText('Everything in this statement is confirmed')).toBeVisible();
   const { items } = await ana.read(`/memberships/${ana.membershipId}/payments`);
