@@ -134,4 +134,6 @@ test('a new IBAN reaches every admin, even its author with e-mail turned off', a
     const isMailed = mailer.messagesTo(person.email).some(({ text }) => text.includes(iban));
     assert.deepEqual([isTold, isMailed], [person !== resident, person !== resident]);
   }
+  const alarm = mailer.messagesTo(admin.email).find(({ text }) => text.includes(iban));
+  assert.match(alarm.text, /even with e-mail notices turned off\.$/);
 });

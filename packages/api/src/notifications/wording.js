@@ -10,8 +10,8 @@ export function wordNotification({ locale, kind, params, association, actor }) {
 }
 
 export function wordMail(notification, url) {
-  const { locale, association, email } = notification;
-  const values = { ...wordNotification(notification), association, url };
+  const { locale, kind, association, email } = notification;
+  const values = { ...wordNotification(notification), association, url, context: kind };
   return {
     to: email,
     subject: phrase(locale, 'noticeMail.subject', values),
