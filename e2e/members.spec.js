@@ -123,7 +123,9 @@ test('a resident without a smartphone is added by name, and gets a plate', async
   await expect(page.getByRole('heading', { name: 'Viorica Olaru' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Make admin' })).toBeHidden();
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect(memberRows(page).last()).toContainText(['Viorica OlaruAp. 3 · No account']);
+  await expect(memberRows(page).last()).toContainText([
+    'Viorica OlaruBl. A2, sc. B, ap. 3 · No account',
+  ]);
 });
 
 test('what an admin decides about members is in the history, with who did it', async ({
