@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DAY } from '../src/lib/clock.js';
 import { startApi } from './support/api.js';
 import { bodyOf } from './support/client.js';
 import { listenAs } from './support/socket.js';
 
-const { db, newAdmin, newPending, newResident, url } = await startApi();
+const { clock, db, newAdmin, newPending, newResident, url } = await startApi();
 
 const rename = (admin, name) =>
   bodyOf(admin.patch(`/associations/${admin.associationId}`, { name }));
@@ -25,6 +26,20 @@ test('a change reaches the admin as ids alone, and not the neighbour', async (t)
   await rename(admin, 'Teilor Nord');
   await neighbour.hears({ entity: 'association' });
   assert.ok(neighbour.heard.every((change) => change.id !== id));
+});
+
+test('the admin sees live that a member is active again', async (t) => {
+  const admin = await newAdmin();
+  const member = await newResident(admin);
+  const path = `/associations/${admin.associationId}`;
+  const countActive = async () => (await admin.read(`${path}/summary`)).members.active;
+  clock.advance(31 * DAY);
+  assert.equal(await countActive(), 1);
+
+  const admins = await listenAs(t, url, admin);
+  await member.read(path);
+  await admins.hears({ entity: 'membership', id: member.membershipId });
+  assert.equal(await countActive(), 2);
 });
 
 test('updates stop when the membership or the session ends', async (t) => {

@@ -1,5 +1,6 @@
 import { flatKey } from '@ograda/shared/flats';
 import { NOW } from '../lib/clock.js';
+import { FILTER_CONDITIONS } from './standing.js';
 
 /** A member is active from the start, unless an admin enters them. */
 export const insertMembership = (tx, { id, associationId, userId, role, status, unitLabel }) =>
@@ -48,5 +49,16 @@ export const findOthers = (tx, { id, associationId }) =>
     [id, associationId],
   );
 
-export const touchMembership = (db, now, id) =>
-  db.run(`update memberships set last_active_at = ${NOW} where id = $2`, [now, id]);
+/** Marks a member as active. If they did not count as such, the admins' screens follow. */
+export async function touchMembership(db, now, id) {
+  const { associationId, wasActive } = await db.row(
+    `with touched as (update memberships set last_active_at = ${NOW} where id = $2)
+     select association_id, ${FILTER_CONDITIONS.active} as was_active
+     from memberships m where id = $2`,
+    [now, id],
+  );
+  if (wasActive) return;
+  await db.transaction({ now }, (tx) =>
+    tx.announce({ associationId, entity: 'membership', id, to: ['admins'] }),
+  );
+}
