@@ -2,6 +2,8 @@ import pg from 'pg';
 import { createAnnouncer } from './changes.js';
 import { JsonText } from './json-text.js';
 import { refuseAsUnavailable } from './refusal.js';
+import { remembered } from './remembered.js';
+import { digestOf } from './secrets.js';
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, (text) => text);
@@ -28,16 +30,18 @@ function rethrow(error) {
   refuseAsUnavailable(error);
 }
 
-const statementNames = new Map();
+const statementName = remembered(digestOf);
+const camelCase = remembered((name) => name.replace(/_(.)/g, (_, next) => next.toUpperCase()));
 
-function prepared(text, values) {
-  if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
-  return { name: statementNames.get(text), text, values, rowMode: 'array' };
-}
+const prepared = (text, values) => ({ name: statementName(text), text, values, rowMode: 'array' });
 
 function toObjects({ fields, rows }) {
-  const keys = fields.map(({ name }) => name.replace(/_(.)/g, (_, next) => next.toUpperCase()));
-  return rows.map((row) => Object.fromEntries(keys.map((key, index) => [key, row[index]])));
+  const keys = fields.map(({ name }) => camelCase(name));
+  return rows.map((values) => {
+    const row = {};
+    keys.forEach((key, index) => (row[key] = values[index]));
+    return row;
+  });
 }
 
 /**

@@ -1,6 +1,6 @@
-import { createHash, randomBytes, randomInt } from 'node:crypto';
+import { hash, randomBytes, randomInt } from 'node:crypto';
 
-export const digestOf = (secret) => createHash('sha256').update(secret).digest('base64url');
+export const digestOf = (secret) => hash('sha256', secret, 'base64url');
 
 export const drawToken = () => randomBytes(32).toString('base64url');
 

@@ -3,6 +3,7 @@ import DataLoader from 'dataloader';
 import fp from 'fastify-plugin';
 import { findCallers } from '../auth/callers.js';
 import { touchSession } from '../auth/queries.js';
+import { remembered } from '../lib/remembered.js';
 import { digestOf } from '../lib/secrets.js';
 import { touchMembership } from '../members/queries.js';
 
@@ -15,15 +16,17 @@ import { touchMembership } from '../members/queries.js';
  * membership is refused at once.
  */
 export const sessionsPlugin = fp(async (app, { db, clock }) => {
-  const loaders = new Map();
-
-  function loaderFor(table) {
-    if (!loaders.has(table)) {
-      const load = (asked) => findCallers(db, clock.now(), table, asked);
-      loaders.set(table, new DataLoader(load, { cache: false, batchScheduleFn: setImmediate }));
+  const loaderFor = remembered((table) => {
+    // A batch fills for as long as the one before it is out, so batches grow with the load.
+    let previous = Promise.resolve();
+    const batchScheduleFn = (send) => previous.then(() => setImmediate(send));
+    function load(asked) {
+      const found = findCallers(db, clock.now(), table, asked);
+      previous = found.catch(() => {});
+      return found;
     }
-    return loaders.get(table);
-  }
+    return new DataLoader(load, { cache: false, batchScheduleFn });
+  });
 
   app.decorateRequest('caller', null);
   app.decorateRequest('subject', null);
