@@ -27,7 +27,9 @@ async function run() {
   printWelcome({ apiUrl, appUrl, logins: server.logins });
 
   const expoArgs = ['start', phone ? '--lan' : '--localhost', '--port', `${appPort}`];
-  const app = withApp ? spawnExpo(DEV_APP, expoArgs, { EXPO_PUBLIC_API_URL: apiUrl }) : null;
+  // Headless, the Expo CLI shows no QR code for the phone to scan.
+  const expoEnv = { EXPO_PUBLIC_API_URL: apiUrl, ...(phone && { EXPO_UNSTABLE_HEADLESS: '0' }) };
+  const app = withApp ? spawnExpo(DEV_APP, expoArgs, expoEnv) : null;
 
   // In a terminal the Expo CLI reads the keyboard, so Ctrl+C may reach it alone.
   await new Promise((resolve) => {

@@ -68,7 +68,7 @@ const watched = (context, errors) =>
     });
 
 /** What the app keeps in a browser once `person` has signed in, and picked a view. */
-function storageOf({ token, associationId, id, email, name, phone, locale }, view) {
+export function storageOf({ token, associationId, id, email, name, phone, locale }, view) {
   const kept = {
     'ograda.session': { token, user: { id, email, name, phone, locale } },
     ...(view && { [`ograda.choice.${id}`]: { associationId, view } }),
