@@ -208,3 +208,55 @@ test('money that went out is never a credit, however the file tells the two apar
   }
   assert.equal(await gistWith('Suma dusa;Suma venita', '0;150', '20;0'), 'no_amount_column');
 });
+
+test('amounts with no direction are credits only while the balance does not fall', async () => {
+  const withBalances = (...rows) => gistOf(['Data;Detalii;Suma;Sold;Tip', ...rows]);
+  const first = '14.01.2027;a;150,00;1.050,00';
+
+  for (const [line, ...rows] of [
+    [3, first, '15.01.2027;b;20,00;1.030,00'],
+    [2, '15.01.2027;b;20,00;1.030,00', first],
+    [3, first, '14.01.2027;b;20,00;1.030,00'],
+    [2, '14.01.2027;b;20,00;1.030,00', first],
+    [3, first, '15.01.2027;with a fee;20,00;1.028,50'],
+    [3, ';Sold initial;;1.200,00', first],
+    [4, first, '15.01.2027;b;5,00;1.045,00;Comision', '16.01.2027;c;20,00;1.025,00;Transfer'],
+  ]) {
+    assert.equal(await withBalances(...rows), `direction_missing ${line}`, rows.join());
+  }
+
+  for (const rows of [
+    [';Sold initial;;900,00', first, '15.01.2027;b;20,00;1.070,00'],
+    [first, '15.01.2027;b;20,00;1.070,00', 'Sold initial;900,00;Sold final;1.070,00'],
+    ['15.01.2027;b;150,00;1.200,00', first],
+    ['14.01.2027;b;20,00;1.070,00', first],
+    [first, '15.01.2027;b;20,00;n/a'],
+    [first, '15.01.2027;b;20,00;400,00;Incasare'],
+    [first, '15.01.2027;b;9 EUR;9 EUR', '16.01.2027;c;20,00;1.070,00'],
+  ]) {
+    assert.equal((await withBalances(...rows)).length, 2, rows.join());
+  }
+});
+
+test('a name in quotes that the bank did not escape stays in its cell', async () => {
+  for (const separator of [',', ';', '\t', '|']) {
+    for (const [cell, payer] of [
+      ['"ALFA" SRL', '"ALFA" SRL'],
+      ['"ALFA" SI "BETA"', '"ALFA" SI "BETA"'],
+      ['SC "ALFA" SRL', 'SC "ALFA" SRL'],
+      ['"SC "ALFA" SRL, Iasi"', 'SC "ALFA" SRL, Iasi'],
+      ['""ALFA" SRL"', '"ALFA" SRL'],
+      ['"SC "ALFA""', 'SC "ALFA"'],
+      ['"""ALFA""\nSRL"', '"ALFA" SRL'],
+    ]) {
+      const file = `Ordonator#Data#Suma#Detalii\n${cell}#14.01.2027#50#"a"\nPop#15.01.2027#70#${cell}`;
+      const credits = await read(file.replaceAll('#', separator));
+      assert.deepEqual(
+        credits.flatMap((credit) => [credit.payer, credit.bani, credit.text]),
+        [payer, 5000, 'a', 'Pop', 7000, payer],
+      );
+    }
+  }
+  const neverClosed = ['Data;Detalii;Suma', '14.01.2027;"ALFA;"50"', '15.01.2027;b;70'];
+  assert.equal(await gistOf(neverClosed), 'row_uneven 2');
+});

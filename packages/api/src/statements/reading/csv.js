@@ -11,9 +11,27 @@ const MAX_CELLS = 1_000_000;
 // ="0123" is how a file keeps Excel from taking text for a number.
 const cleanCell = (cell) => cell.trim().replace(/^="(.*)"$/s, '$1');
 
+const quoted = (cell) => `"${cell.replaceAll('"', '""')}"`;
+
+/** Banks write "ALFA" SRL, or "SC "ALFA" SRL", without doubling the quotes of the name. */
+function escapeQuotedNames(text, delimiter) {
+  const edge = `${delimiter}\n`;
+  const name = `"[^" ${edge}][^"${edge}]*"`;
+  const wellFormed = '"[^"]*(?:""[^"]*)*"';
+  const nameInQuotes = `"([^"\n]*(?:${name}[^"\n]*)+)"`;
+  const nameFirst = `(${name}[^${edge}]+)`;
+  return text.replace(
+    new RegExp(
+      `(?<![^${edge}])(?:${wellFormed}|${nameInQuotes}|${nameFirst})(?= *(?:[${edge}]|$))`,
+      'g',
+    ),
+    (cell, inner, bare) => (inner || bare ? quoted(inner ?? bare) : cell),
+  );
+}
+
 function split(text, delimiter) {
   const spaceBeforeQuote = new RegExp(`([${delimiter}]) +"`, 'g');
-  return Papa.parse(text.replace(spaceBeforeQuote, '$1"'), {
+  return Papa.parse(escapeQuotedNames(text.replace(spaceBeforeQuote, '$1"'), delimiter), {
     delimiter,
     newline: '\n',
     transform: cleanCell,

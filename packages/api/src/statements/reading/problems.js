@@ -21,6 +21,8 @@ const PROBLEMS = {
   amount_missing: 'The amount is missing.',
   amount_unreadable: 'This is not an amount.',
   amount_ambiguous: 'The separator could mark thousands or decimals. Write two decimals.',
+  direction_missing:
+    'The balance falls, but nothing marks which amounts went out. Export the statement with debit and credit columns.',
 };
 
 /** The refusal of a file. `line` and `value` say where, if the problem has a place. */

@@ -26,7 +26,10 @@ const takeTurns = (transactions, { amount, rivals }) =>
     return filled.length > 0 && !filled.some(({ row }) => holdsMoney(row, amount));
   });
 
-/** Signed bani. Where one column holds all amounts with no sign, another says which went out. */
+/**
+ * Each transaction's signed `bani`. Where one column holds all amounts with no sign, another says
+ * which went out. `isAssumed` marks a credit that is one only because nothing says otherwise.
+ */
 export function readSignedAmounts(transactions) {
   if (transactions.length === 0) return [];
   const [first] = transactions;
@@ -51,13 +54,17 @@ export function readSignedAmounts(transactions) {
   );
 
   const says = (cells, words) => cells.some((cell) => words.test(cell));
+  const isUnsigned = amounts.every((bani) => bani >= 0);
   const goesByWords =
-    amounts.every((bani) => bani >= 0) &&
-    kinds.some((cells) => says(cells, RECEIPT) || says(cells, CHARGE));
+    isUnsigned && kinds.some((cells) => says(cells, RECEIPT) || says(cells, CHARGE));
+  const cameIn = (cells) => says(cells, RECEIPT) || says(cells, CREDIT_MARK);
   const wentOut = (cells) =>
     says(cells, DEBIT_MARK) ||
-    (goesByWords &&
-      (says(cells, CHARGE) || says(cells, PAYMENT)) &&
-      !(says(cells, RECEIPT) || says(cells, CREDIT_MARK)));
-  return amounts.map((bani, index) => (wentOut(kinds[index]) ? -Math.abs(bani) : bani));
+    (goesByWords && (says(cells, CHARGE) || says(cells, PAYMENT)) && !cameIn(cells));
+
+  return transactions.map(({ columns }, index) => {
+    const bani = wentOut(kinds[index]) ? -Math.abs(amounts[index]) : amounts[index];
+    const isMarked = !isUnsigned || columns.isCreditOnly || cameIn(kinds[index]);
+    return { bani, isAssumed: bani > 0 && !isMarked };
+  });
 }

@@ -1,5 +1,6 @@
 import { digestOf } from '../../lib/secrets.js';
 import { currencyIn } from './amounts.js';
+import { requireNoHiddenDebit } from './balances.js';
 import { columnsNamedBy, findHeader, missingColumn } from './columns.js';
 import { isDate, readDates } from './dates.js';
 import { unreadable } from './problems.js';
@@ -11,6 +12,7 @@ const SUM_LABEL = /^((sub)?total\w*|sold\w*|rulaj\w*|sum[ae]?|summe|(\w+ )?balan
 // On a row with a date, only these whole labels: a payer may write "sold restant" too.
 const BALANCE_LABEL =
   /^(sold (initial|final|anterior|precedent|(de )?(deschidere|inchidere))|rulaj( total)?|total rulaje?|(opening|closing) balance)( zi| cont)?[\d ]*$/;
+const OPENING_LABEL = /^(sold (initial|anterior|precedent|(de )?deschidere)|opening balance)\b/;
 const NOT_BOOKED =
   /^(pending|declined|failed|reverted|rejected|cancel|in (asteptare|curs|procesare)|respins|refuzat|anulat|esuat|blocat|ne(procesat|decontat))/;
 const ACCOUNT_CURRENCY =
@@ -82,6 +84,23 @@ function currencyOf({ row, columns, currency }) {
   return places.map(currencyIn).find(Boolean) ?? currency;
 }
 
+/** The last cell that follows an opening balance's label, short of any further label. */
+function openingBalanceIn(row) {
+  const label = row.findIndex((cell) => hasCell([cell], OPENING_LABEL));
+  if (label < 0) return [];
+  const cells = [...row.slice(label + 1).filter((cell) => cell !== ''), ''];
+  return cells[cells.findIndex((cell) => !/\d/.test(cell)) - 1] ?? [];
+}
+
+function wordingOf({ row, rows, columns: { payer, details, unknown } }) {
+  const described = details.length > 0 ? details : unknown;
+  return {
+    payer: textAt(row, [payer]),
+    text: rows.map((each) => textAt(each, described)).join(' '),
+    otherText: rows.flat().join(' '),
+  };
+}
+
 /** The transactions in rows of cells, which are text or numbers. */
 export function readTable(rows, today) {
   const header = findHeader(rows);
@@ -96,19 +115,25 @@ export function readTable(rows, today) {
     today,
   );
   const amounts = readSignedAmounts(transactions);
-  const layout = digestOf(plainWords(header.columns.titles.join(' ')));
+  const lines = transactions.map((transaction, index) => ({
+    ...transaction,
+    ...amounts[index],
+    date: dates[index],
+    currency: currencyOf(transaction),
+  }));
 
-  return transactions.map((transaction, index) => {
-    const { payer, details, unknown } = transaction.columns;
-    const described = details.length > 0 ? details : unknown;
-    return {
-      layout,
-      date: dates[index],
-      bani: amounts[index],
-      currency: currencyOf(transaction),
-      payer: textAt(transaction.row, [payer]),
-      text: transaction.rows.map((row) => textAt(row, described)).join(' '),
-      otherText: transaction.rows.flat().join(' '),
-    };
-  });
+  const listed = new Set(transactions.map(({ row }) => row));
+  requireNoHiddenDebit(
+    lines.filter(({ currency = 'RON' }) => currency === 'RON'),
+    rows.filter((row) => !listed.has(row)).flatMap(openingBalanceIn),
+  );
+
+  const layout = digestOf(plainWords(header.columns.titles.join(' ')));
+  return lines.map(({ date, bani, currency, ...line }) => ({
+    layout,
+    date,
+    bani,
+    currency,
+    ...wordingOf(line),
+  }));
 }
