@@ -11,8 +11,9 @@ FROM manifests AS server
 ENV NODE_ENV=production HOST=0.0.0.0 PORT=3000 FILES_DIR=/app/files
 RUN npm ci --omit=dev --workspace @ograda/api --workspace @ograda/shared
 RUN install -d -o 1000 -g 1000 -m 700 files
-COPY packages/shared packages/shared
-COPY packages/api packages/api
+# COPY keeps the clone's modes, which may let only the owner read.
+COPY --chown=node packages/shared packages/shared
+COPY --chown=node packages/api packages/api
 USER node
 CMD ["node", "packages/api/src/index.js"]
 
@@ -27,3 +28,5 @@ RUN npm exec --workspace @ograda/mobile -- expo export --platform web
 FROM caddy:2 AS web
 COPY deploy/Caddyfile /etc/caddy/Caddyfile
 COPY --from=web-build /app/packages/mobile/dist /srv/web
+# Caddy would take a slash at the end of PUBLIC_URL for a path, and serve that path alone.
+CMD ["sh", "-c", "PUBLIC_URL=${PUBLIC_URL%/} exec caddy run --config /etc/caddy/Caddyfile"]

@@ -37,5 +37,7 @@ sql commit
 
 rm "$work"/{loose,kept,snapshot}
 (cd "$work" && sha256sum database.dump files.tar >SHA256SUMS && sync ./*)
+# Under Compose this runs as root, and whoever owns FOLDER must be able to copy the backup away.
+((EUID != 0)) || chown --recursive --reference "$1" "$work"
 mv --no-target-directory "$work" "$backup"
 echo "$backup"

@@ -34,7 +34,8 @@ x-server: &server
 # These use the database's own image, so that pg_dump is always of its version.
 x-script: &script
   <<: *on-storage
-  image: &postgres postgres:17
+  # Debian's release is named too, since another may sort text differently from the indexes.
+  image: &postgres postgres:17-trixie
   profiles: [scripts]
   environment: *storage
   working_dir: /deploy
@@ -44,6 +45,8 @@ services:
   postgres:
     <<: *service
     image: *postgres
+    # An error's details quote the row, with its names and addresses.
+    command: [postgres, -c, log_error_verbosity=terse]
     environment:
       POSTGRES_USER: ograda
       POSTGRES_PASSWORD: ${POSTGRES_PASSWORD}
@@ -75,7 +78,8 @@ services:
       APPLE_BUNDLE_ID: ${APPLE_BUNDLE_ID:-ro.ograda.app}
       PLAY_PACKAGE_NAME: ${PLAY_PACKAGE_NAME:-ro.ograda.app}
       ANDROID_CERT_SHA256: ${ANDROID_CERT_SHA256:-}
-    ports: ['80:80', '443:443', '443:443/udp']
+    # IPv4 alone: Docker would relay all IPv6 visitors from one address, to share one IP's limits.
+    ports: ['0.0.0.0:80:80', '0.0.0.0:443:443', '0.0.0.0:443:443/udp']
     networks:
       default: { ipv4_address: *caddy-address }
     volumes: [certificates:/data]
@@ -87,6 +91,10 @@ services:
   restore:
     <<: *script
     entrypoint: [bash, restore.sh]
+    environment:
+      <<: *storage
+      # The server image's user.
+      FILES_OWNER: '1000:1000'
 
 networks:
   default:

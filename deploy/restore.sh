@@ -1,5 +1,6 @@
 #!/usr/bin/env bash
 # Restores a backup into the empty database at DATABASE_URL and the empty folder FILES_DIR.
+# FILES_OWNER gives the files to another user than the one who had them.
 set -euo pipefail
 umask 077
 : "${DATABASE_URL:?is not set}" "${FILES_DIR:?is not set}"
@@ -19,5 +20,6 @@ mkdir -p "$FILES_DIR"
 
 pg_restore --dbname "$DATABASE_URL" --single-transaction --no-owner --no-privileges "$backup/database.dump"
 tar --extract --file "$backup/files.tar" --directory "$FILES_DIR" --numeric-owner
+[[ -z ${FILES_OWNER:-} ]] || chown --recursive "$FILES_OWNER" "$FILES_DIR/"
 psql "$DATABASE_URL" --no-psqlrc --quiet --command 'set client_min_messages = error' --command analyze
 echo "Restored $backup"
