@@ -16,13 +16,17 @@ async function everythingStored() {
   return rows.flat().join('\n').toLowerCase();
 }
 
+function linkApple({ email }, sub) {
+  const identityToken = appleId.issueToken({ sub, email, nonce: 'n' });
+  return bodyOf(
+    anonymous.post('/auth/apple', { identityToken, nonce: 'n', authorizationCode: 'c' }),
+  );
+}
+
 test('deleting an account leaves its payments in the books, and no trace of the person', async () => {
   const profile = { name: 'Elena Neagu', phone: '+40751000111', email: 'elena@example.ro' };
   const { admin, resident } = await furnishHousehold(api, profile);
-  const identityToken = appleId.issueToken({ sub: 'apple-1', email: profile.email, nonce: 'n' });
-  await bodyOf(
-    anonymous.post('/auth/apple', { identityToken, nonce: 'n', authorizationCode: 'c' }),
-  );
+  await linkApple(resident, 'apple-1');
   await letGateLearn();
   assert.deepEqual(heldFor(admin), ['B123ABC', 'IS44DAN']);
 
@@ -58,6 +62,7 @@ test('the last admin deletes their account only once nobody else is left', async
 test("the export holds all of the user's own things, and nothing of anyone else", async () => {
   const { admin, resident } = await furnishHousehold(api);
   await bodyOf(resident.put('/me/push-tokens', { token: 'device', platform: 'ios' }));
+  await linkApple(resident, 'apple-2');
   const { user, announcements, ...sections } = await resident.read('/me/export');
 
   assert.deepEqual([user.email, announcements], [resident.email, []]);

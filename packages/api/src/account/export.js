@@ -3,6 +3,7 @@ const OWN_MEMBERSHIP = 'any(array(select id from memberships where user_id = $1)
 // What others did or wrote stays out, except for the answers in the user's own tickets.
 const SECTIONS = {
   sessions: 'select created_at, last_used_at from sessions where user_id = $1 order by created_at',
+  appleIds: 'select apple_sub from users where id = $1 and apple_sub is not null',
   pushTokens: 'select token, platform from push_tokens where user_id = $1',
   memberships: `
     select m.id, m.association_id, a.name as association_name, m.role, m.status, m.unit_label,
