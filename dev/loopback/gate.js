@@ -16,11 +16,6 @@ export async function startLoopbackGate(clock = createSettableClock()) {
 
     server.get('/sites/:site/plates', ({ params }) => ({ items: barrier.held(params.site) }));
 
-    server.get('/sites/:site/plates/:plate', ({ params }, reply) => {
-      const entry = barrier.held(params.site).find(({ plate }) => plate === params.plate);
-      return entry ? { state: entry.state } : reply.code(404).send();
-    });
-
     server.put('/sites/:site/plates/:plate', async ({ params, body }) => ({
       state: await barrier.put(params.site, params.plate, body),
     }));
