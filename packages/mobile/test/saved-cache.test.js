@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 import { savedCacheFor } from '../src/lib/saved-cache';
 import { beginSession, endSession } from '../src/lib/session';
+import savedByFirstRelease from './fixtures/cache-v1.json';
 
 const newClient = () => new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
 
@@ -47,6 +48,28 @@ test('an answer outlives a failure, but not a refusal or `persist: false`', asyn
 test("one user never starts from another's answers", async () => {
   client.setQueryData(['plates'], 'seen');
   expect(await namesAfterRestart('radu')).toEqual([]);
+});
+
+test('a later save holds what changed, and not what was dropped', async () => {
+  const savedCache = { queryClient: client, ...savedCacheFor('ana') };
+  for (const name of ['plate', 'pass', 'ticket']) client.setQueryData([name], 'before');
+  await persistQueryClientSave(savedCache);
+  client.setQueryData(['plate'], 'after');
+  client.removeQueries({ queryKey: ['ticket'] });
+  await persistQueryClientSave(savedCache);
+
+  const queryClient = newClient();
+  await persistQueryClientRestore({ ...savedCache, queryClient });
+  expect(Object.fromEntries(queryClient.getQueriesData({}))).toEqual({
+    plate: 'after',
+    pass: 'before',
+  });
+});
+
+test('what the first release saved is still read', async () => {
+  await AsyncStorage.setItem('ograda.cache', JSON.stringify(savedByFirstRelease));
+  await persistQueryClientRestore({ queryClient: client, ...savedCacheFor('ana') });
+  expect(client.getQueryData(['/me/memberships', { limit: 200 }]).items).toHaveLength(1);
 });
 
 test('a save that comes after sign-out stores nothing', async () => {
