@@ -1,5 +1,6 @@
 import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
-import { renderHook } from '@testing-library/react-native';
+import { render, renderHook, screen } from '@testing-library/react-native';
+import { PagedList, Text } from '../src/components/ui';
 import { queryClient, refreshEntities } from '../src/lib/query-client';
 import { usePagedRead, useRead } from '../src/lib/reads';
 import { act, answerRequests, settle } from './support/app';
@@ -48,6 +49,50 @@ test('a list that was scrolled far is short again at the next visit', async () =
   expect(requests).toHaveLength(4);
 });
 
+describe('a list with sixty pages loaded', () => {
+  let status, requests, list;
+
+  async function scrollToRow(index) {
+    act(() => list.current.onRowsInView({ viewableItems: [{ index }] }));
+    await settle();
+  }
+
+  const cursorsAsked = () => requests.splice(0).map(({ params }) => params.cursor);
+  const statusesAround = (row) => list.current.data.items.slice(row - 1, row + 2);
+
+  beforeEach(async () => {
+    status = 'active';
+    requests = answerRequests({
+      'GET /members': ({ params }) => ({ items: [status], next: params.cursor + 1 }),
+    });
+    const options = { params: { limit: 1 }, entities: ['membership'] };
+    list = (await show(() => usePagedRead('/members', options))).result;
+    for (let row = 1; row < 60; row += 1) {
+      list.current.fetchNextPage();
+      await scrollToRow(row);
+    }
+    expect(cursorsAsked()).toHaveLength(60);
+
+    await scrollToRow(40);
+    status = 'expired';
+    refreshEntities(['membership']);
+    await settle();
+  });
+
+  test('refetches only the pages near the view after a change', () => {
+    expect(cursorsAsked()).toEqual([39, 40, 41]);
+    expect(statusesAround(40)).toEqual(['expired', 'expired', 'expired']);
+    expect(list.current.data.items).toHaveLength(42);
+  });
+
+  test('catches up on the earlier pages as it is scrolled back', async () => {
+    cursorsAsked();
+    await scrollToRow(20);
+    expect(cursorsAsked()).toEqual([19, 20, 21]);
+    expect(statusesAround(20)).toEqual(['expired', 'expired', 'expired']);
+  });
+});
+
 test("offline, a filter that was never loaded does not show another's rows", async () => {
   answerRequests({ 'GET /members': { items: [{}], next: null } });
   const list = await show((filter) => usePagedRead('/members', { params: { filter } }).data);
@@ -57,4 +102,17 @@ test("offline, a filter that was never loaded does not show another's rows", asy
   list.rerender('expired');
   await settle();
   expect(list.result.current).toBeUndefined();
+});
+
+test('a list never draws its old rows in the way of its new ones', async () => {
+  const listOf = (kind) => (
+    <PagedList
+      query={{ data: { items: [{ id: kind, [kind]: { name: kind } }] } }}
+      renderRow={(item) => <Text>{item[kind].name}</Text>}
+    />
+  );
+  render(listOf('plate'));
+  screen.rerender(listOf('pass'));
+  await settle();
+  expect(screen.getByText('pass')).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ export const MAX_PLATES = 5;
 export const MAX_PASSES = 3;
 export const MAX_PASS_HOURS = 72;
 export const MAX_TICKET_PHOTOS = 4;
+export const ROWS_PER_PAGE = 50;
 export const MAX_FILE_BYTES = 10 * MIB;
 export const MAX_STATEMENT_BYTES = 5 * MIB;
 export const MAX_PICTURE_EDGE = 2048;

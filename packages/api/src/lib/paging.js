@@ -1,10 +1,11 @@
 import { countField } from '@ograda/shared/fields';
+import { ROWS_PER_PAGE } from '@ograda/shared/limits';
 import { z } from 'zod';
 import { JsonText } from './json-text.js';
 
 /** For lists that run newest first: `where seq < cursor order by seq desc limit limit + 1`. */
 export const pageQuery = z.object({
-  limit: countField(1, 200).default(50),
+  limit: countField(1, 200).default(ROWS_PER_PAGE),
   cursor: countField(0, Number.MAX_SAFE_INTEGER).default(Number.MAX_SAFE_INTEGER),
 });
 

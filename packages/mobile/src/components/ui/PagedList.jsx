@@ -1,4 +1,4 @@
-import { memo, useContext, useDeferredValue, useId } from 'react';
+import { memo, useContext, useDeferredValue, useId, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, View } from 'react-native';
 import { useColors, useIsWide } from '../../theme';
@@ -35,6 +35,18 @@ function NextPage({ query }) {
 }
 
 /**
+ * New rows are drawn in slices of time, between which typing and scrolling go on.
+ * Until then the old rows keep what drew them, as they may be of another kind.
+ */
+const useDeferredRows = (rows, { renderRow, columns, rowHref, onRowPress }) =>
+  useDeferredValue(
+    useMemo(
+      () => ({ rows, renderRow, columns, rowHref, onRowPress }),
+      [rows, renderRow, columns, rowHref, onRowPress],
+    ),
+  );
+
+/**
  * A `usePagedRead` as rows in a card, virtualised and loading on scroll, with all its states.
  * It is the child of a `<Screen scroll={false}>`. A long list keeps `renderRow` and `columns`
  * the same between renders, so that a new page draws only its own rows.
@@ -47,23 +59,12 @@ function NextPage({ query }) {
  * @param {(item: object) => string} [props.rowHref] Where a table's row leads; or use `onRowPress`.
  * @param {object[]} [props.items] In place of the query's own, to add drafts for example.
  */
-export function PagedList({
-  query,
-  items,
-  renderRow,
-  empty,
-  header,
-  footer,
-  columns,
-  rowHref,
-  onRowPress,
-}) {
+export function PagedList({ query, items, empty, header, footer, ...drawing }) {
   const endSpace = useContext(ListEndSpace);
   const refreshControl = useRefreshControl();
-  const isTable = useIsWide() && Boolean(columns);
   const latest = items ?? (hasAnswer(query) ? query.data.items : NO_ROWS);
-  // New rows are drawn in slices of time, between which typing and scrolling go on.
-  const rows = useDeferredValue(latest);
+  const { rows, renderRow, columns, rowHref, onRowPress } = useDeferredRows(latest, drawing);
+  const isTable = useIsWide() && Boolean(columns);
   const hasHead = isTable && rows.length > 0;
   const tableId = useId();
   const rowId = (index) => tableId + index;
@@ -92,6 +93,7 @@ export function PagedList({
       windowSize={5}
       onEndReached={canLoadMore ? () => query.fetchNextPage() : undefined}
       onEndReachedThreshold={2}
+      onViewableItemsChanged={query.onRowsInView}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       style={{ marginHorizontal: -GUTTER }}
