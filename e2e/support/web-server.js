@@ -8,7 +8,7 @@ import { WEB_BUNDLE } from './build-web.js';
  * Serves the app as deploy/Caddyfile does, and under its content security policy, so that a
  * journey fails if the policy would break that screen in production.
  */
-export async function startWebServer({ port, apiUrl }) {
+export async function startWebServer({ port, apiUrl, bundle = WEB_BUNDLE }) {
   const caddyfile = await readFile(new URL('../../deploy/Caddyfile', import.meta.url), 'utf8');
   const [, policy] = caddyfile.replace(/\{\$\w+\}/g, '').match(/Content-Security-Policy "(.+)"/);
 
@@ -17,7 +17,7 @@ export async function startWebServer({ port, apiUrl }) {
     reply.header('content-security-policy', policy);
   });
   server.register(proxy, { prefix: '/api', upstream: apiUrl, websocket: true });
-  server.register(files, { root: WEB_BUNDLE });
+  server.register(files, { root: bundle });
   server.setNotFoundHandler((request, reply) => reply.sendFile('index.html'));
   await server.listen({ host: '127.0.0.1', port });
   return server;
