@@ -6,9 +6,10 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ApiImage, IconButton, Text } from './ui';
+import { Layer } from './ui/Layer';
 import { Surface } from './ui/surface';
 import { Zoomable } from './Zoomable';
 
@@ -30,14 +31,7 @@ export function PhotoViewer({ photos, start = 0, onClose }) {
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={photos[index].label}
-      onRequestClose={onClose}
-    >
+    <Layer label={photos[index].label} onClose={onClose}>
       <StatusBar style="light" />
       <View
         style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
@@ -68,6 +62,6 @@ export function PhotoViewer({ photos, start = 0, onClose }) {
           </View>
         </Surface>
       </View>
-    </Modal>
+    </Layer>
   );
 }

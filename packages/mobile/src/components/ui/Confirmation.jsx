@@ -8,7 +8,7 @@ import { SheetFrame } from './SheetFrame';
 
 const asked = createStore(null);
 
-// iOS shows a Modal over another only from inside it, so the host that mounted last asks.
+// A layer can cover another only from inside it, so the host that mounted last asks.
 const hosts = createStore([]);
 
 onSessionEnd(() => asked.get()?.answer(false));

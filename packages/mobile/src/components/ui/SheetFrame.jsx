@@ -1,23 +1,15 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Animated,
-  Easing,
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  ScrollView,
-  View,
-} from 'react-native';
+import { Animated, Easing, KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../theme';
 import { IconButton } from './Button';
+import { Layer } from './Layer';
 import { Surface } from './surface';
 import { Text } from './Text';
 import { useKeyboardOpen } from './use-keyboard';
 
-// The Modal itself is not animated: iOS drops one that opens while another is still sliding away.
 function Rising({ children }) {
   const [drop] = useState(() => new Animated.Value(40));
   useEffect(() => {
@@ -42,13 +34,7 @@ export function SheetFrame({ title, text, footer, overlays, onClose, children })
   const keyboardOpen = useKeyboardOpen();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Layer label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View
           style={{ paddingTop: insets.top + 24 }}
@@ -88,6 +74,6 @@ export function SheetFrame({ title, text, footer, overlays, onClose, children })
         </View>
       </KeyboardAvoidingView>
       {overlays}
-    </Modal>
+    </Layer>
   );
 }
