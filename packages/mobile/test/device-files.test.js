@@ -1,9 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { printToFileAsync } from 'expo-print';
+import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { AppState, Platform } from 'react-native';
 import { api } from '../src/lib/api';
+import { previewPdf } from '../src/lib/device-files';
 import { html } from '../src/lib/html';
 import { chooseFile, choosePhotos } from '../src/lib/pickers';
 import { shareApiFile, shareAsPdf } from '../src/lib/share';
@@ -12,7 +14,7 @@ const mockDisk = new Map();
 
 jest.mock('expo-document-picker');
 jest.mock('expo-image-picker');
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -94,4 +96,22 @@ test('an API file reaches the share sheet byte for byte', async () => {
 
   await shareApiFile('/payments.csv', { name: 'Plăți.csv', type: 'text/csv' });
   expect(mockDisk.get(shareAsync.mock.lastCall[0])).toEqual(bytes);
+});
+
+test('a previewed PDF is on the phone until its preview is closed, which is no failure', async () => {
+  const bytes = new Uint8Array([37, 80, 68, 70]);
+  let close;
+  if (Platform.OS === 'android') {
+    await previewPdf(bytes);
+    close = () => AppState.addEventListener.mock.lastCall[1]('active');
+  } else {
+    let dismiss;
+    printAsync.mockReturnValueOnce(new Promise((resolve, reject) => (dismiss = reject)));
+    const preview = previewPdf(bytes);
+    close = () => Promise.all([preview, dismiss({ code: 'ERR_PRINT_INCOMPLETE' })]);
+  }
+
+  expect(mockDisk.get(printAsync.mock.lastCall[0].uri)).toBe(bytes);
+  await close();
+  expect(mockDisk.size).toBe(0);
 });

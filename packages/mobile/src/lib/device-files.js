@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { printToFileAsync } from 'expo-print';
+import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { AppState, Platform } from 'react-native';
 import { onSessionEnd } from './session';
 
 const A4_POINTS = { width: 595, height: 842 };
@@ -8,6 +9,13 @@ const A4_POINTS = { width: 595, height: 842 };
 const outbox = () => new Directory(Paths.cache, 'shared');
 
 onSessionEnd(() => outbox().exists && outbox().delete());
+
+function putInOutbox(bytes, name) {
+  const file = new File(outbox(), name);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(bytes);
+  return file.uri;
+}
 
 export const sizeOfFile = async (uri) => new File(uri).size;
 
@@ -22,10 +30,33 @@ export const asFormPart = async ({ uri, name, type }) => ({ uri, name, type });
 
 /** Opens bytes in the share sheet as a file. */
 export async function handOverFile(bytes, { name, type }) {
-  const file = new File(outbox(), name);
-  file.create({ intermediates: true, overwrite: true });
-  file.write(bytes);
-  await shareAsync(file.uri, { mimeType: type, dialogTitle: name });
+  await shareAsync(putInOutbox(bytes, name), { mimeType: type, dialogTitle: name });
+}
+
+function onReturnToApp(listener) {
+  const watch = AppState.addEventListener('change', (state) => {
+    if (state !== 'active') return;
+    watch.remove();
+    listener();
+  });
+}
+
+/**
+ * Shows a PDF in the system's print preview, which unlike another app keeps no copy. It needs a
+ * file: Android names the print job after a whole data URL, and cannot pass on a name that long.
+ */
+export async function previewPdf(bytes) {
+  const uri = putInOutbox(bytes, 'Ograda.pdf');
+  try {
+    await printAsync({ uri });
+    // Android answers as the preview opens, and reads the file after that.
+    if (Platform.OS === 'android') onReturnToApp(() => forgetFile(uri));
+    else forgetFile(uri);
+  } catch (error) {
+    forgetFile(uri);
+    // iOS reports a preview that is closed unprinted as a failure.
+    if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+  }
 }
 
 export async function handOverPage(source, name) {

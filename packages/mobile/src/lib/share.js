@@ -3,7 +3,7 @@ import { Share } from 'react-native';
 import { handOverFile, handOverPage } from './device-files';
 import { i18n } from './i18n';
 import { toastDone } from './toast';
-import { transferFile } from './transfers';
+import { fetchBytes } from './transfers';
 
 const asFileName = (name) => name.replace(/[^\p{L}\p{N}._]+/gu, '-');
 
@@ -23,8 +23,7 @@ export async function shareMessage(message) {
 
 /** Opens a file of the API in the share sheet; a browser downloads it. */
 export async function shareApiFile(path, { name, type, params }) {
-  const body = await transferFile({ url: path, params, responseType: 'arraybuffer' });
-  await handOverFile(new Uint8Array(body), { name: asFileName(name), type });
+  await handOverFile(await fetchBytes(path, params), { name: asFileName(name), type });
 }
 
 /** Opens an `html` template as an A4 PDF in the share sheet; a browser prints it. */

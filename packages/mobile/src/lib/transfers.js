@@ -43,3 +43,6 @@ export async function transferFile({ signal, onProgress, ...request }) {
     signal?.removeEventListener('abort', abort);
   }
 }
+
+export const fetchBytes = async (path, params) =>
+  new Uint8Array(await transferFile({ url: path, params, responseType: 'arraybuffer' }));

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button, QueryView, Skeleton } from '../../../components/ui';
 import { useRead } from '../../../lib/reads';
 import { shareApiFile } from '../../../lib/share';
-import { fetchPdf, PDF_TYPE } from '../pdf';
+import { transferFile } from '../../../lib/transfers';
+import { PDF_TYPE } from '../pdf';
 
 function PdfFrame({ path, label }) {
   const query = useRead(path, {
-    queryFn: () => fetchPdf(path),
+    queryFn: () => transferFile({ url: path, responseType: 'blob' }),
     persist: false,
     gcTime: 0,
     staleTime: 'static',
