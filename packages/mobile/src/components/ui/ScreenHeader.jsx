@@ -12,21 +12,23 @@ const TITLE_LETTER_WIDTH = 16;
 
 function BackButton({ back }) {
   const { t } = useTranslation();
-  const isOwnStep = typeof back === 'function';
+  const goBack = useCallback(
+    () => (typeof back === 'function' ? back() : leaveScreen(back === true ? '/' : back)),
+    [back],
+  );
 
-  // Android's back button does what this one does.
+  // Android's back button does the same. Left alone, it would close an app that a link opened.
   useFocusEffect(
     useCallback(() => {
-      if (!isOwnStep || Platform.OS !== 'android') return undefined;
+      if (Platform.OS !== 'android') return undefined;
       const watch = BackHandler.addEventListener('hardwareBackPress', () => {
-        back();
+        goBack();
         return true;
       });
       return () => watch.remove();
-    }, [isOwnStep, back]),
+    }, [goBack]),
   );
 
-  const goBack = isOwnStep ? back : () => leaveScreen(back === true ? '/' : back);
   return <IconButton icon={ChevronLeft} label={t('back')} onPress={goBack} />;
 }
 
