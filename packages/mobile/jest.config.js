@@ -1,27 +1,38 @@
+const path = require('node:path');
+
+// Babel takes most of a cold run, so it reads only the packages that Node cannot run as they are.
 const UNTRANSPILED = [
-  '(jest-)?react-native',
+  'react-native/',
+  'react-native-(css-interop/dist/doctor|otp-textinput|qrcode-svg|toast-message)',
+  'react-native-[^/]+/(src|jest)',
   '@react-native',
-  'expo',
+  'expo(?!-router/build)',
   '@expo',
-  '@sentry/react-native',
   'standard-navigation',
-  'nativewind',
-  'lucide-react-native',
 ];
 
-function projectFor(platform) {
-  const { transform } = require(`jest-expo/${platform}/jest-preset`);
-  return {
-    preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
-    moduleNameMapper: { '\\.css$': '<rootDir>/test/support/no-styles.js' },
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
-    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
-  };
-}
+const LUCIDE_FOR_NODE = path.dirname(require.resolve('lucide-react-native/icons/x'));
+
+const projectFor = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+  moduleNameMapper: {
+    // With no styles, `className` stays a plain prop.
+    '\\.css$': '<rootDir>/test/support/nothing.js',
+    // The router's toolbars, which the app does not draw, would take a third of each file's time.
+    '^@expo/ui/': '<rootDir>/test/support/nothing.js',
+    '^lucide-react-native/icons/(.*)': path.join(LUCIDE_FOR_NODE, '$1'),
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
+});
 
 process.env.EXPO_PUBLIC_API_URL = 'https://ograda.test/api';
 
-// The first test of a run also waits while Babel reads the whole app.
-module.exports = { testTimeout: 120_000, projects: ['ios', 'android'].map(projectFor) };
+module.exports = {
+  projects: ['ios', 'android'].map(projectFor),
+  // Left alone, Jest would use one core of two.
+  maxWorkers: 2,
+  // The first test of a run also waits while Babel reads the whole app.
+  testTimeout: 120_000,
+};

@@ -1,4 +1,10 @@
-import 'react-native-gesture-handler/jestSetup';
+import { Platform } from 'react-native';
+
+// For the packages that Babel does not read.
+Object.assign(process.env, { EXPO_OS: Platform.OS });
+
+// React takes a stack trace for each element and jest-expo for each module. Jest's have 100 frames.
+Error.stackTraceLimit = 12;
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -6,7 +12,6 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -55,6 +60,10 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
+
+// Reanimated takes longer to load than all the rest, and its gestures need a device.
+jest.mock('react-native-reanimated', () => ({}));
+jest.mock('../../src/components/Zoomable', () => ({ Zoomable: 'Zoomable' }));
 
 jest.mock('../../src/lib/live-updates', () => ({ followChanges: () => () => {} }));
 

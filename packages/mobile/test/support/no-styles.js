@@ -1,1 +1,0 @@
-// Under Jest, `className` stays a plain prop.
