@@ -1,12 +1,13 @@
-import { RECENT_ANNOUNCEMENT_JSON } from '../announcements/queries.js';
-import { associationJson } from '../associations/queries.js';
+import { RECENT_ANNOUNCEMENT_JSON } from '../announcements/sql.js';
+import { associationJsonSql } from '../associations/queries.js';
 import { WAITING_JSON } from '../associations/summary.js';
-import { pendingTransferIdSql } from '../billing/subscription-sql.js';
+import { pendingTransferIdSql } from '../billing/sql.js';
+import { jsonPageOf } from '../lib/paging.js';
 import { MEMBERSHIP_FIELDS } from '../members/directory.js';
-import { WAITING_MOVE_REQUEST_JSON } from '../move-requests/queries.js';
-import { countUnreadSql } from '../notifications/queries.js';
-import { OPEN_PASSES_JSON } from '../passes/queries.js';
-import { HOME_TICKETS_JSON } from '../tickets/counts.js';
+import { WAITING_MOVE_REQUEST_JSON } from '../move-requests/sql.js';
+import { countUnreadSql } from '../notifications/sql.js';
+import { OPEN_PASSES_JSON } from '../passes/sql.js';
+import { HOME_TICKETS_JSON } from '../tickets/sql.js';
 
 const HOME_JSON = `json_build_object(
   'unread', ${countUnreadSql('m.user_id')},
@@ -27,10 +28,10 @@ const HOME_JSON = `json_build_object(
   'waiting', case when m.role = 'admin' then ${WAITING_JSON} end)`;
 
 /** A user's live memberships, each with all that Home shows for it. */
-export const listHomes = (db, now, userId, { cursor, limit }) =>
-  db.rows(
+export async function listHomes(db, now, userId, { cursor, limit }) {
+  const rows = await db.rows(
     `select m.seq as cursor, json_build_object(${MEMBERSHIP_FIELDS},
-       'association', ${associationJson(`m.status = 'pending'`)}, 'home', ${HOME_JSON}) as item
+       'association', ${associationJsonSql(`m.status = 'pending'`)}, 'home', ${HOME_JSON}) as item
      from memberships m
      join associations a on a.id = m.association_id
      left join subscriptions s on s.membership_id = m.id
@@ -38,3 +39,5 @@ export const listHomes = (db, now, userId, { cursor, limit }) =>
      order by m.seq desc limit $4`,
     [now, userId, cursor, limit + 1],
   );
+  return jsonPageOf(rows, limit);
+}

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { userAnswer } from '../auth/answers.js';
 import { changeUser, readUser } from '../auth/users.js';
 import { allow } from '../lib/access-rules.js';
-import { jsonPageOf, pageAnswer, pageQuery } from '../lib/paging.js';
+import { pageAnswer, pageQuery } from '../lib/paging.js';
 import { ownDataAnswer, ownMembershipAnswer } from './answers.js';
 import { eraseAccount } from './deletion.js';
 import { readOwnData } from './export.js';
@@ -51,7 +51,6 @@ export async function routes(app, { db, clock }) {
       querystring: pageQuery,
       response: { 200: pageAnswer(ownMembershipAnswer) },
     },
-    handler: async ({ caller, query }) =>
-      jsonPageOf(await listHomes(db, clock.now(), caller.userId, query), query.limit),
+    handler: ({ caller, query }) => listHomes(db, clock.now(), caller.userId, query),
   });
 }

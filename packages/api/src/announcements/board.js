@@ -1,6 +1,6 @@
 import { recordHistory } from '../history/queries.js';
 import { notifyMembers, withdrawNotices } from '../notifications/notify.js';
-import { deleteAnnouncementRow, insertAnnouncement } from './queries.js';
+import { deleteAnnouncement, insertAnnouncement } from './queries.js';
 
 const readersOf = ({ associationId }) => ({ associationId, to: ['approved'] });
 
@@ -22,7 +22,7 @@ export async function postAnnouncement(tx, announcement) {
 }
 
 export async function takeAnnouncementDown(tx, id) {
-  const announcement = await deleteAnnouncementRow(tx, id);
+  const announcement = await deleteAnnouncement(tx, id);
   if (!announcement) return;
 
   await withdrawNotices(tx, { ...readersOf(announcement), refId: id });

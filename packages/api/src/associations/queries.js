@@ -1,11 +1,11 @@
-import { manualGateSql } from '../gate/gate-sql.js';
+import { manualGateSql } from '../gate/sql.js';
 import { NOW } from '../lib/clock.js';
 
 const PUBLIC_FIELDS = `
   'id', a.id, 'name', a.name, 'complexAddress', a.complex_address, 'contactPhone', a.contact_phone`;
 
 /** `associations a` as a member sees it. Anyone can become pending, so they see little. */
-export const associationJson = (isPending) => `
+export const associationJsonSql = (isPending) => `
   case when ${isPending} then json_build_object(${PUBLIC_FIELDS})
   else json_build_object(${PUBLIC_FIELDS},
     'unitCount', a.unit_count, 'billingMode', a.billing_mode, 'iban', a.iban,
@@ -13,7 +13,10 @@ export const associationJson = (isPending) => `
     'manualGate', ${manualGateSql('a.id')}) end`;
 
 export const readAssociation = (db, id, { isPending = false } = {}) =>
-  db.value(`select ${associationJson('$2')} from associations a where a.id = $1`, [id, isPending]);
+  db.value(`select ${associationJsonSql('$2')} from associations a where a.id = $1`, [
+    id,
+    isPending,
+  ]);
 
 const settingValues = (association) => [
   association.name,

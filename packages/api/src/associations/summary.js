@@ -1,18 +1,18 @@
-import { countWaitingTransfersSql } from '../billing/subscription-sql.js';
-import { DOCUMENT_WAITS } from '../documents/queries.js';
-import { gateTasksSql } from '../gate/overview.js';
+import { WAITING_TRANSFER_COUNT } from '../billing/sql.js';
+import { DOCUMENT_WAITS, WAITING_DOCUMENT_COUNT } from '../documents/sql.js';
+import { GATE_TASK_COUNT } from '../gate/sql.js';
 import { FILTER_CONDITIONS } from '../members/standing.js';
-import { ACTIVE_PASS_COUNT } from '../passes/queries.js';
-import { OPEN_TICKETS, UNANSWERED_TICKETS } from '../tickets/counts.js';
+import { ACTIVE_PASS_COUNT } from '../passes/sql.js';
+import { OPEN_TICKET_COUNT, UNANSWERED_TICKET_COUNT } from '../tickets/sql.js';
 
 const OLDEST_PROOFS_SHOWN = 5;
 
 /** How many things of each kind wait for the admins of `associations a`. */
 export const WAITING_JSON = `json_build_object(
-  'documents', (select count(*) from documents d where d.association_id = a.id and ${DOCUMENT_WAITS}),
-  'transfers', ${countWaitingTransfersSql('a.id')},
-  'tickets', ${UNANSWERED_TICKETS},
-  'gate', ${gateTasksSql('a.id')})`;
+  'documents', ${WAITING_DOCUMENT_COUNT},
+  'transfers', ${WAITING_TRANSFER_COUNT},
+  'tickets', ${UNANSWERED_TICKET_COUNT},
+  'gate', ${GATE_TASK_COUNT})`;
 
 const FILTER_COUNTS = Object.entries(FILTER_CONDITIONS)
   .map(([filter, holds]) => `'${filter}', count(*) filter (where ${holds})`)
@@ -26,7 +26,7 @@ export const readSummary = (db, now, id) =>
          from memberships m where m.association_id = $2 and m.live),
        'waiting', ${WAITING_JSON},
        'activePasses', ${ACTIVE_PASS_COUNT},
-       'openTickets', ${OPEN_TICKETS},
+       'openTickets', ${OPEN_TICKET_COUNT},
        'oldestDocuments', array(
          select json_build_object('id', d.id, 'membershipId', m.id, 'name', u.name,
            'unitLabel', m.unit_label, 'type', d.type, 'createdAt', iso(d.created_at))

@@ -2,7 +2,7 @@ import { PENDING_DAYS } from '@ograda/shared/billing';
 import { INVITE_ALPHABET } from '@ograda/shared/invites';
 import { NOW } from '../lib/clock.js';
 import { drawCode } from '../lib/secrets.js';
-import { TRANSFER_WAITS } from './subscription-sql.js';
+import { TRANSFER_WAITS } from './sql.js';
 
 // Every write to `payments`. Each change names the status that it starts from, so it happens once,
 // and returns the payments that it changed.

@@ -1,7 +1,7 @@
 import { STORE_METHODS } from '@ograda/shared/billing';
 import { TODAY } from '../lib/clock.js';
 import { Refusal } from '../lib/refusal.js';
-import { pendingTransferIdSql } from './subscription-sql.js';
+import { pendingTransferIdSql } from './sql.js';
 import { extendValidTo } from './validity.js';
 
 const readTerms = (db, now, { associationId, membershipId, months }, unitCount) =>

@@ -1,6 +1,6 @@
 import { TODAY } from '../lib/clock.js';
 import { NOTICE_DAYS } from './expiry.js';
-import { SUBSCRIPTION_JSON } from './subscription-sql.js';
+import { SUBSCRIPTION_JSON } from './sql.js';
 import { replayPayments } from './validity.js';
 
 export const readSubscription = (db, now, membershipId) =>

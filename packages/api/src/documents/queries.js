@@ -1,13 +1,11 @@
 import { NOW } from '../lib/clock.js';
 import { jsonPageOf } from '../lib/paging.js';
+import { DOCUMENT_WAITS } from './sql.js';
 
 const DOCUMENT_JSON = `json_build_object(
   'id', id, 'membershipId', membership_id, 'type', type, 'status', status, 'reason', reason,
   'filePath', case when file_path is not null then '/documents/' || id || '/file' end,
   'contentType', content_type, 'createdAt', iso(created_at), 'decidedAt', iso(decided_at))`;
-
-/** Whether `documents d` waits for an admin. One whose membership has ended has no file. */
-export const DOCUMENT_WAITS = `(d.status = 'pending' and d.file_path is not null)`;
 
 export const readDocument = (db, id) =>
   db.value(`select ${DOCUMENT_JSON} from documents where id = $1`, [id]);

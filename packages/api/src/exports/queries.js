@@ -1,4 +1,4 @@
-import { SUBSCRIPTION_STATUS } from '../billing/subscription-sql.js';
+import { SUBSCRIPTION_STATUS } from '../billing/sql.js';
 
 const PAGE_ROWS = 1000;
 const BEFORE_ALL_MEMBERS = { sortName: '', id: '00000000-0000-0000-0000-000000000000' };

@@ -60,7 +60,7 @@ export function settlePlate(plate, outcome, now) {
   const { held, call, reply } = outcome;
   const answer = reply ? reply.state : held;
   const facts = { answer, isLost: !held && plate.answer, isUnsent: call && !reply };
-  const sentAt = call === 'put' && reply ? now : null;
+  const isSent = call === 'put' && reply;
   const isGone = plate.owned && !plate.wanted && !answer;
   const canUndoTick = answer === plate.answer && now - plate.tickedAt < HOUR;
   return {
@@ -68,7 +68,7 @@ export function settlePlate(plate, outcome, now) {
     answer,
     tickedAt: canUndoTick ? plate.tickedAt : null,
     ...(plate.wanted ? labelOf(plate, facts, now) : NO_LABEL),
-    ...(call && { owned: true, sentAt, sentUntil: plate.wantedUntil }),
+    ...(call && { owned: true, sentAt: isSent ? now : null, sentUntil: plate.wantedUntil }),
     ...(isGone ? ownershipAfterRemoval(plate, now) : { removedAt: null }),
   };
 }

@@ -1,8 +1,5 @@
 import { jsonPageOf } from '../lib/paging.js';
-import { manualGateSql, passAtGateSql } from './gate-sql.js';
-
-// As the index has it: every row of `gate_plates g` but those that are wanted and present.
-const UNSETTLED = `(g.gate_state is null or g.answer is distinct from 'present')`;
+import { passAtGateSql, UNSETTLED } from './sql.js';
 
 const LIST_CONDITIONS = {
   to_add: `${UNSETTLED} and g.gate_state is not null`,
@@ -17,12 +14,6 @@ const LIST_COUNTS = Object.entries(LIST_CONDITIONS)
       `'${list}', (select count(*) from gate_plates g where g.association_id = $1 and ${holds})`,
   )
   .join();
-
-/** How many plates wait for an admin to enter them or take them off by hand. */
-export const gateTasksSql = (associationId) => `(
-  select count(*) from gate_plates g
-  where g.association_id = ${associationId} and ${manualGateSql(associationId)} and ${UNSETTLED}
-    and g.owned and g.answer in ('pending', 'present'))`;
 
 export const readGateOverview = (db, associationId) =>
   db.value(

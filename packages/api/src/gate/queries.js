@@ -1,5 +1,5 @@
 import { NOW } from '../lib/clock.js';
-import { passAtGateSql, passNeededFromSql } from './gate-sql.js';
+import { passAtGateSql, passNeededFromSql } from './sql.js';
 
 // Only an approved member has plates: they are deleted with the membership.
 const WANTED = `

@@ -4,8 +4,8 @@ import { allow } from '../lib/access-rules.js';
 import { pageAnswer, pageQuery } from '../lib/paging.js';
 import { Refusal } from '../lib/refusal.js';
 import { gateEntryAnswer, gateOverviewAnswer } from './answers.js';
+import { answerByHand, takeOffGate, undoTick } from './changes.js';
 import { listGateEntries, readGateOverview } from './overview.js';
-import { answerByHand, takeOffGate, undoTick } from './requests.js';
 
 const changingEntry = (change) => async (request, reply) => {
   const { subject, params, body } = request;

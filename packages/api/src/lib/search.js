@@ -19,6 +19,6 @@ export function readMemberSearch(typed) {
 }
 
 /** SQL: whether a folded `text` holds each of the typed `words`, whose % and _ stay text. */
-export const matchesAllWords = (text, words) => String.raw`${text} like all (array(
+export const matchesAllWordsSql = (text, words) => String.raw`${text} like all (array(
   select '%' || regexp_replace(fold(word), '[%_\\]', '\\\&', 'g') || '%'
   from unnest(${words}::text[]) word))`;

@@ -1,6 +1,5 @@
-import { passAtGateSql } from '../gate/gate-sql.js';
-import { PASS_JSON } from '../passes/queries.js';
-import { PASS_CONDITIONS, PASS_END, PASS_STATUS } from '../passes/status.js';
+import { passAtGateSql } from '../gate/sql.js';
+import { PASS_CONDITIONS, PASS_END, PASS_JSON, PASS_STATUS } from '../passes/sql.js';
 
 const SIMILAR_SHOWN = 10;
 

@@ -1,10 +1,10 @@
 import { idField, typedField } from '@ograda/shared/fields';
 import { z } from 'zod';
-import { SUBSCRIPTION_JSON } from '../billing/subscription-sql.js';
+import { SUBSCRIPTION_JSON } from '../billing/sql.js';
 import { jsonPageOf } from '../lib/paging.js';
-import { matchesAllWords, readMemberSearch } from '../lib/search.js';
+import { matchesAllWordsSql, readMemberSearch } from '../lib/search.js';
 import {
-  contactReasonList,
+  contactReasonsSql,
   FILTER_CONDITIONS,
   OF_THE_ASSOCIATION,
   OF_THE_MEMBER,
@@ -20,7 +20,7 @@ const memberFields = (among) => `${MEMBERSHIP_FIELDS},
   'user', json_build_object(
     'id', u.id, 'name', u.name, 'phone', u.phone, 'hasAccount', u.has_account),
   'plateNumbers', array(select number from plates where membership_id = m.id order by seq),
-  'contactReasons', ${contactReasonList(among)}`;
+  'contactReasons', ${contactReasonsSql(among)}`;
 
 const JOINS = `
   join users u on u.id = m.user_id
@@ -53,7 +53,7 @@ function readCursor(cursor) {
 export const memberCursorField = typedField(readCursor, 'invalid', z.string()).optional();
 
 const MATCHES_SEARCH = `
-  ${matchesAllWords('m.sort_name', '$6')}
+  ${matchesAllWordsSql('m.sort_name', '$6')}
   or m.flat_key like $7
   or ($8::text is not null and (select strpos(phone, $8) > 0 from users where id = m.user_id))
   or m.id in (select membership_id from plates where association_id = $2 and strpos(number, $9) > 0)`;

@@ -1,4 +1,4 @@
-import { SUBSCRIPTION_IS } from '../billing/subscription-sql.js';
+import { SUBSCRIPTION_IS } from '../billing/sql.js';
 import { NOW } from '../lib/clock.js';
 
 // How a member stands, read from the clock, as conditions on `memberships m`. Each looks among
@@ -22,7 +22,7 @@ export const CONTACT_REASONS = {
     where ${among} and gate_state = 'not_recognised')`,
 };
 
-export const contactReasonList = (among) =>
+export const contactReasonsSql = (among) =>
   `array_remove(array[${Object.entries(CONTACT_REASONS)
     .map(([reason, holds]) => `case when ${holds(among)} then '${reason}' end`)
     .join()}], null)`;

@@ -13,7 +13,7 @@ const dailyQuota = (membershipId) => ({
   windowMs: DAY,
 });
 
-const showLive = (tx, { id, associationId, askerId, keeperId }) =>
+const announceRequest = (tx, { id, associationId, askerId, keeperId }) =>
   tx.announce({ associationId, entity: 'move_request', id, to: ['admins', askerId, keeperId] });
 
 const tell = (tx, to, context, { id, associationId, plate }) =>
@@ -41,7 +41,7 @@ export async function askToMove(tx, askerId, { id, plate }) {
 
   const request = { id, associationId, askerId, keeperId: keeper?.id, plate };
   await insertMoveRequest(tx, request, keeper);
-  showLive(tx, request);
+  announceRequest(tx, request);
   if (keeper?.hasAccount) {
     await tell(anonymous(tx), [keeper.id], keeper.isGuest ? 'host' : 'owner', request);
   } else if (keeper) {
@@ -52,7 +52,7 @@ export async function askToMove(tx, askerId, { id, plate }) {
 /** Says "On my way": the car's keeper does, or an admin who has reached them by phone. */
 export async function promiseToMove(tx, callerId, id) {
   const answered = await saveMoveAnswers(tx, id);
-  for (const request of answered) showLive(tx, request);
+  for (const request of answered) announceRequest(tx, request);
 
   const onePerAsker = new Map(answered.map((request) => [request.askerId, request]));
   onePerAsker.delete(callerId);

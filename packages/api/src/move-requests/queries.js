@@ -1,9 +1,7 @@
 import { NOW } from '../lib/clock.js';
 import { jsonPageOf } from '../lib/paging.js';
-import { PASS_END } from '../passes/status.js';
-
-// Long enough for a request made at night to be found in the morning.
-const IS_RECENT = `r.created_at > ${NOW} - interval '12 hours'`;
+import { PASS_END } from '../passes/sql.js';
+import { IS_RECENT } from './sql.js';
 
 const STATUS = `case
   when r.membership_id is null then 'unknown_car'
@@ -28,13 +26,6 @@ const ADMIN_FIELDS = `${FIELDS},
   'keeper', (
     select json_build_object(${PARTY}, 'isHost', r.is_guest)
     from ${PEOPLE} where m.id = r.membership_id)`;
-
-/** The latest request that still waits for an answer from `memberships m`, or null. */
-export const WAITING_MOVE_REQUEST_JSON = `(
-  select json_build_object('id', r.id, 'plate', r.plate, 'createdAt', iso(r.created_at))
-  from move_requests r
-  where r.membership_id = m.id and r.answered_at is null and ${IS_RECENT}
-  order by r.seq desc limit 1)`;
 
 export const readMoveRequest = (db, now, readerId, id) =>
   db.value(`select json_build_object(${FIELDS}) from move_requests r where r.id = $3`, [

@@ -1,8 +1,6 @@
 import { audienceValues } from '../lib/audience.js';
 import { NOW } from '../lib/clock.js';
-
-export const countUnreadSql = (userId) =>
-  `(select count(*) from notifications where user_id = ${userId} and read_at is null)`;
+import { countUnreadSql } from './sql.js';
 
 export function insertNotifications(tx, notices) {
   const records = notices.map(({ kind, refId, params = {}, mail, alarm, ...audience }) => {

@@ -6,7 +6,7 @@ import { Refusal } from '../lib/refusal.js';
 import { notifyMembers } from '../notifications/notify.js';
 import { countOpenPasses, insertPass, saveRevocations } from './queries.js';
 
-async function spreadChange(tx, { associationId, membershipId }, id) {
+async function tellGateAndScreens(tx, { associationId, membershipId }, id) {
   await wakeSite(tx, associationId);
   tx.announce({ associationId, entity: 'pass', id, to: ['admins', membershipId] });
 }
@@ -17,14 +17,14 @@ export async function issuePass(tx, membershipId, pass) {
   const host = await lockApprovedMembership(tx, membershipId);
   if ((await countOpenPasses(tx, membershipId)) >= MAX_PASSES) throw new Refusal('pass_limit');
   await insertPass(tx, host, pass);
-  await spreadChange(tx, { associationId: host.associationId, membershipId }, pass.id);
+  await tellGateAndScreens(tx, { associationId: host.associationId, membershipId }, pass.id);
 }
 
 /** Ends a pass, if it is open. Unless its issuer did that, they are told and it is written down. */
 export async function revokePass(tx, id, { associationId, membershipId, isOwn }) {
   const [pass] = await saveRevocations(tx, 'id', id);
   if (!pass) return;
-  await spreadChange(tx, { associationId, membershipId }, id);
+  await tellGateAndScreens(tx, { associationId, membershipId }, id);
   if (isOwn) return;
 
   // The history outlives what may be kept of a guest.
@@ -43,5 +43,5 @@ export async function revokePass(tx, id, { associationId, membershipId, isOwn })
 /** For a membership that is ending. */
 export async function revokePassesOf(tx, { id: membershipId, associationId }) {
   const revoked = await saveRevocations(tx, 'membership_id', membershipId);
-  if (revoked.length > 0) await spreadChange(tx, { associationId, membershipId });
+  if (revoked.length > 0) await tellGateAndScreens(tx, { associationId, membershipId });
 }

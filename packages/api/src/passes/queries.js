@@ -1,44 +1,18 @@
-import { passGateStateSql } from '../gate/gate-sql.js';
 import { NOW } from '../lib/clock.js';
 import { jsonPageOf } from '../lib/paging.js';
-import { matchesAllWords, readMemberSearch } from '../lib/search.js';
-import { PASS_CONDITIONS, PASS_END, PASS_STATUS } from './status.js';
-
-/** `passes p`, as the API answers it. */
-export const PASS_JSON = `(
-  select json_build_object(
-    'id', p.id, 'associationId', p.association_id, 'membershipId', p.membership_id,
-    'issuerId', issuer.id,
-    'issuer', json_build_object('name', issuer.name, 'unitLabel', host.unit_label),
-    'plate', p.plate, 'guestName', p.guest_name,
-    'startsAt', iso(p.starts_at), 'endsAt', iso(p.ends_at), 'status', ${PASS_STATUS},
-    'revokedAt', iso(p.revoked_at),
-    'revokedBy', case p.revoked_by = issuer.id when true then 'issuer' when false then 'admin' end,
-    'gateState', ${passGateStateSql('p')}, 'createdAt', iso(p.created_at))
-  from memberships host join users issuer on issuer.id = host.user_id
-  where host.id = p.membership_id)`;
-
-/** How many open passes `memberships m` has. */
-export const OPEN_PASSES_JSON = `(
-  select json_build_object(
-    'active', count(*) filter (where ${PASS_CONDITIONS.active}),
-    'scheduled', count(*) filter (where ${PASS_CONDITIONS.scheduled}))
-  from passes p where p.membership_id = m.id)`;
-
-/** How many passes are active in `associations a`. */
-export const ACTIVE_PASS_COUNT = `(
-  select count(*) from passes p where p.association_id = a.id and ${PASS_CONDITIONS.active})`;
+import { matchesAllWordsSql, readMemberSearch } from '../lib/search.js';
+import { PASS_CONDITIONS, PASS_END, PASS_JSON } from './sql.js';
 
 export const readPass = (db, now, id) =>
   db.value(`select ${PASS_JSON} from passes p where p.id = $2`, [now, id]);
 
 const MATCHES_SEARCH = `
-  ${matchesAllWords('p.folded_guest_name', '$6')}
+  ${matchesAllWordsSql('p.folded_guest_name', '$6')}
   or strpos(p.plate, $8) > 0
   or p.membership_id in (
     select id from memberships
     where association_id = $5 and live
-      and (${matchesAllWords('sort_name', '$6')} or flat_key like $7))`;
+      and (${matchesAllWordsSql('sort_name', '$6')} or flat_key like $7))`;
 
 /** A page of one membership's passes or, without one, of the whole association's. */
 export async function listPasses(db, now, whose, { filter, q, cursor, limit }) {

@@ -1,5 +1,5 @@
 import { MAX_PLATES } from '@ograda/shared/limits';
-import { startChecking } from '../gate/requests.js';
+import { startChecking } from '../gate/changes.js';
 import { wakeSite } from '../gate/sites.js';
 import { recordHistory } from '../history/queries.js';
 import { lockApprovedMembership } from '../lib/locks.js';

@@ -1,4 +1,4 @@
-import { gateCheckedAtSql } from '../gate/gate-sql.js';
+import { gateCheckedAtSql } from '../gate/sql.js';
 import { NOW } from '../lib/clock.js';
 import { jsonPageOf } from '../lib/paging.js';
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { TICKET_STATUSES } from '@ograda/shared/tickets';
 import { NOW, TODAY } from '../lib/clock.js';
 import { jsonPageOf } from '../lib/paging.js';
-import { unreadRepliesSql } from './counts.js';
+import { countTicketsSql, unreadRepliesSql } from './sql.js';
 
 // Legea 196/2018, art. 57: the time in which a written complaint has to be answered.
 const DAYS_TO_ANSWER = 10;
@@ -49,6 +49,15 @@ export async function listTickets(db, now, { userId }, associationId, query) {
   );
   return jsonPageOf(rows, limit);
 }
+
+const FILTER_COUNTS = Object.entries({ all: true, ...FILTERS })
+  .map(([filter, holds]) => `'${filter}', ${countTicketsSql(holds)}`)
+  .join();
+
+export const countTickets = (db, associationId) =>
+  db.value(`select json_build_object(${FILTER_COUNTS}) from associations a where a.id = $1`, [
+    associationId,
+  ]);
 
 export const findPhotoFiles = (db, id) =>
   db.column('select unnest(photo_paths) from tickets where id = $1', [id]);

@@ -11,8 +11,14 @@ import { pageAnswer, pageQuery } from '../lib/paging.js';
 import { ownerInScope, scopedPageQuery } from '../lib/scope.js';
 import { createWithUploads, sendStoredFile, thumbnailPathOf } from '../uploads/storage.js';
 import { messageAnswer, ticketAnswer, ticketCountsAnswer } from './answers.js';
-import { countTickets } from './counts.js';
-import { findPhotoFiles, listThread, listTickets, readThreadEntry, readTicket } from './queries.js';
+import {
+  countTickets,
+  findPhotoFiles,
+  listThread,
+  listTickets,
+  readThreadEntry,
+  readTicket,
+} from './queries.js';
 import { changeTicketStatus, fileTicket, replyToTicket } from './threads.js';
 
 const READERS = allow.own('tickets', { whilePending: true });

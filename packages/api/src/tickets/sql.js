@@ -1,15 +1,13 @@
-import { TICKET_STATUSES } from '@ograda/shared/tickets';
-
 const IS_OPEN = `t.status in ('open', 'in_progress')`;
 
-const countWhere = (holds) =>
+export const countTicketsSql = (holds) =>
   `(select count(*) from tickets t where t.association_id = a.id and ${holds})`;
 
 /** How many tickets of `associations a` are open or in progress. */
-export const OPEN_TICKETS = countWhere(IS_OPEN);
+export const OPEN_TICKET_COUNT = countTicketsSql(IS_OPEN);
 
 /** How many of those have had no reply from an admin. */
-export const UNANSWERED_TICKETS = countWhere('t.unanswered');
+export const UNANSWERED_TICKET_COUNT = countTicketsSql('t.unanswered');
 
 /** A ticket's id for each reply that a user has not read. */
 export const unreadRepliesSql = (userId) => `
@@ -23,15 +21,3 @@ export const HOME_TICKETS_JSON = `(
     'unreadReplies', count(unread.ref_id))
   from tickets t left join (${unreadRepliesSql('m.user_id')}) unread on unread.ref_id = t.id
   where t.author_id = m.user_id and t.association_id = m.association_id)`;
-
-const STATUS_COUNTS = TICKET_STATUSES.map(
-  (status) => `'${status}', ${countWhere(`t.status = '${status}'`)}`,
-).join();
-
-export const countTickets = (db, associationId) =>
-  db.value(
-    `select json_build_object(
-       'all', ${countWhere(true)}, 'unanswered', ${UNANSWERED_TICKETS}, ${STATUS_COUNTS})
-     from associations a where a.id = $1`,
-    [associationId],
-  );

@@ -24,3 +24,12 @@ export const passGateStateSql = (pass) => `
     select label.gate_state from gate_plates label
     where label.association_id = ${pass}.association_id and label.number = ${pass}.plate
   ), 'checking') end`;
+
+/** As the index has it: every row of `gate_plates g` but those that are wanted and present. */
+export const UNSETTLED = `(g.gate_state is null or g.answer is distinct from 'present')`;
+
+/** How many plates of `associations a` wait for an admin to enter them or take them off by hand. */
+export const GATE_TASK_COUNT = `(
+  select count(*) from gate_plates g
+  where g.association_id = a.id and ${manualGateSql('a.id')} and ${UNSETTLED}
+    and g.owned and g.answer in ('pending', 'present'))`;

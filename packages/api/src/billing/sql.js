@@ -22,5 +22,6 @@ export const pendingTransferIdSql = (payerId) => `(
   select p.id from payments p
   where coalesce(p.membership_id, p.association_id) = ${payerId} and ${TRANSFER_WAITS})`;
 
-export const countWaitingTransfersSql = (associationId) =>
-  `(select count(*) from payments p where p.association_id = ${associationId} and ${TRANSFER_WAITS})`;
+/** How many transfers wait in `associations a`. */
+export const WAITING_TRANSFER_COUNT = `(
+  select count(*) from payments p where p.association_id = a.id and ${TRANSFER_WAITS})`;
