@@ -7,7 +7,7 @@ export const STORE_METHODS = ['card', 'wallet'];
 export const RECEIVED_METHODS = ['cash', 'transfer'];
 export const PAYMENT_METHODS = [...STORE_METHODS, ...RECEIVED_METHODS];
 export const PAYMENT_STATUSES = ['pending', 'succeeded', 'failed', 'reversed'];
-export const STORE_NAMES = ['app_store', 'play_store'];
+const STORE_NAMES = ['app_store', 'play_store'];
 
 /** How long a payment may stay pending. */
 export const PENDING_DAYS = 14;

@@ -18,6 +18,8 @@ export function readRon(typed) {
   return whole ? Number(`${whole.replace(/\D/g, '')}.${bani}`) : null;
 }
 
+export const toBani = (ron) => Math.round(ron * 100);
+
 export const priceField = typedField(
   readRon,
   'price_format',

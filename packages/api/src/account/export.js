@@ -1,4 +1,4 @@
-const OWN_MEMBERSHIP = 'any(array(select id from memberships where user_id = $1))';
+import { ANY_OWN_MEMBERSHIP } from '../lib/sql.js';
 
 // What others did or wrote stays out, except for the answers in the user's own tickets.
 const SECTIONS = {
@@ -13,20 +13,20 @@ const SECTIONS = {
   documents: `
     select id, membership_id, type, status, reason, created_at, decided_at,
       case when file_path is not null then '/documents/' || id || '/file' end as file_path
-    from documents where membership_id = ${OWN_MEMBERSHIP} order by seq`,
+    from documents where membership_id = ${ANY_OWN_MEMBERSHIP} order by seq`,
   plates: `
     select id, membership_id, number, created_at
-    from plates where membership_id = ${OWN_MEMBERSHIP} order by seq`,
+    from plates where membership_id = ${ANY_OWN_MEMBERSHIP} order by seq`,
   passes: `
     select id, membership_id, plate, guest_name, starts_at, ends_at, revoked_at, created_at
-    from passes where membership_id = ${OWN_MEMBERSHIP} order by seq`,
+    from passes where membership_id = ${ANY_OWN_MEMBERSHIP} order by seq`,
   subscriptions: `
     select membership_id, paid_by, valid_from, valid_to
-    from subscriptions where membership_id = ${OWN_MEMBERSHIP}`,
+    from subscriptions where membership_id = ${ANY_OWN_MEMBERSHIP}`,
   payments: `
     select id, membership_id, to_jsonb(amount_ron) as amount_ron, months, method, reference,
       status, failure, reason, created_at, settled_at, reversed_at
-    from payments where membership_id = ${OWN_MEMBERSHIP} order by seq`,
+    from payments where membership_id = ${ANY_OWN_MEMBERSHIP} order by seq`,
   tickets: `
     select id, association_id, title, description, lat, lng, status, created_at,
       array(select '/tickets/' || id || '/photos/' || generate_subscripts(photo_paths, 1))
@@ -37,19 +37,19 @@ const SECTIONS = {
     where sender_id = $1 or ticket_id = any(array(select id from tickets where author_id = $1))
     order by seq`,
   moveRequests: `
-    select association_id, plate, asker_id = ${OWN_MEMBERSHIP} as is_own, created_at, answered_at
-    from move_requests where asker_id = ${OWN_MEMBERSHIP} or membership_id = ${OWN_MEMBERSHIP}
+    select association_id, plate, asker_id = ${ANY_OWN_MEMBERSHIP} as is_own, created_at, answered_at
+    from move_requests where asker_id = ${ANY_OWN_MEMBERSHIP} or membership_id = ${ANY_OWN_MEMBERSHIP}
     order by seq`,
   announcements: `
     select association_id, title, body, created_at
-    from announcements where membership_id = ${OWN_MEMBERSHIP} order by seq`,
+    from announcements where membership_id = ${ANY_OWN_MEMBERSHIP} order by seq`,
   notifications: `
     select association_id, kind, ref_id, params, created_at, read_at
     from notifications where user_id = $1 order by seq`,
   history: `
     select association_id, action, actor_id is not distinct from $1 as is_own, created_at,
-      case when membership_id = ${OWN_MEMBERSHIP} then details end as details
-    from history where actor_id = $1 or membership_id = ${OWN_MEMBERSHIP} order by seq`,
+      case when membership_id = ${ANY_OWN_MEMBERSHIP} then details end as details
+    from history where actor_id = $1 or membership_id = ${ANY_OWN_MEMBERSHIP} order by seq`,
 };
 
 export const EXPORT_SECTIONS = Object.keys(SECTIONS);

@@ -1,3 +1,4 @@
+import { toBani } from '@ograda/shared/money';
 import { z } from 'zod';
 import { createAppStore } from './app-store.js';
 import { createPlayStore } from './play-store.js';
@@ -59,7 +60,7 @@ export function createStores(config) {
   }
 
   return {
-    sells: (amountRon) => config.STORE_AMOUNTS_BANI.includes(Math.round(amountRon * 100)),
+    sells: (amountRon) => config.STORE_AMOUNTS_BANI.includes(toBani(amountRon)),
     verify: async (name, asked) => storeNamed(name).verify(asked),
     finish: async (name, purchase) => storeNamed(name).finish(purchase),
   };

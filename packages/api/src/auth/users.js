@@ -6,6 +6,9 @@ const USER_JSON = `json_build_object(
 
 export const readUser = (db, id) => db.value(`select ${USER_JSON} from users where id = $1`, [id]);
 
+export const findLocale = (db, userId) =>
+  db.value('select locale from users where id = $1', [userId]);
+
 export const findLocaleByEmail = (db, email) =>
   db.value('select locale from users where email = $1', [email]);
 

@@ -1,5 +1,6 @@
 import { NOW } from '../lib/clock.js';
 import { jsonPageOf } from '../lib/paging.js';
+import { ANY_OWN_MEMBERSHIP } from '../lib/sql.js';
 import { DOCUMENT_WAITS } from './sql.js';
 
 const DOCUMENT_JSON = `json_build_object(
@@ -60,6 +61,6 @@ export const detachOldFiles = (tx) =>
 export const deleteDocumentsOf = (tx, userId) =>
   tx.run(
     `delete from documents
-     where membership_id = any(array(select id from memberships where user_id = $1))`,
+     where membership_id = ${ANY_OWN_MEMBERSHIP}`,
     [userId],
   );

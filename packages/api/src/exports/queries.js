@@ -41,6 +41,3 @@ export const memberPages = (db, associationId, now) =>
       [now, associationId, sortName, id],
     ),
   );
-
-export const findLocale = (db, userId) =>
-  db.value('select locale from users where id = $1', [userId]);

@@ -1,20 +1,16 @@
 import { z } from 'zod';
+import { findLocale } from '../auth/users.js';
 import { allow } from '../lib/access-rules.js';
+import { remembered } from '../lib/remembered.js';
 import { phrase } from '../lib/wording.js';
 import { MEMBER_COLUMNS, PAYMENT_COLUMNS } from './columns.js';
 import { sendCsv } from './csv.js';
-import { findLocale, memberPages, paymentPages } from './queries.js';
+import { memberPages, paymentPages } from './queries.js';
 
 const SHEETS = [
   { name: 'payments.csv', of: 'All payments', columns: PAYMENT_COLUMNS, read: paymentPages },
   { name: 'memberships.csv', of: 'The members', columns: MEMBER_COLUMNS, read: memberPages },
 ];
-
-/** Looks each word up once, however many rows have it. */
-function wordsIn(locale) {
-  const known = {};
-  return (key) => (known[key] ??= phrase(locale, `sheet.${key}`));
-}
 
 export async function routes(app, { db, clock }) {
   for (const { name, of, columns, read } of SHEETS) {
@@ -26,7 +22,8 @@ export async function routes(app, { db, clock }) {
         response: { 200: z.file() },
       },
       async handler({ params, caller }, reply) {
-        const word = wordsIn(await findLocale(db, caller.userId));
+        const locale = await findLocale(db, caller.userId);
+        const word = remembered((key) => phrase(locale, `sheet.${key}`));
         const cells = Object.values(columns);
         return sendCsv(reply, {
           name,

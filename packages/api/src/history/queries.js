@@ -1,4 +1,5 @@
 import { NOW } from '../lib/clock.js';
+import { ANY_OWN_MEMBERSHIP } from '../lib/sql.js';
 
 /**
  * Writes down what the transaction's actor did: one `{ associationId, membershipId, action,
@@ -30,7 +31,7 @@ export const listHistory = (db, column, id, readerId, { cursor, limit }) =>
 export const deletePersonalHistory = (tx, userId) =>
   tx.run(
     `delete from history
-     where membership_id = any(array(select id from memberships where user_id = $1))
+     where membership_id = ${ANY_OWN_MEMBERSHIP}
        and not starts_with(action, 'payment_')`,
     [userId],
   );

@@ -34,7 +34,7 @@ export async function requireRoom(tx, quotas, count = 1) {
 }
 
 /** Counts uses against each quota. Returns their ids, in the order of the quotas. */
-export const countUses = (tx, quotas, count = 1) =>
+const countUses = (tx, quotas, count = 1) =>
   tx.column(
     `insert into quota_uses (key, expires_at)
      select key, ${NOW} + window_ms * interval '1 millisecond'

@@ -1,6 +1,7 @@
 import { NOW } from '../lib/clock.js';
 import { jsonPageOf } from '../lib/paging.js';
 import { matchesAllWordsSql, readMemberSearch } from '../lib/search.js';
+import { ANY_OWN_MEMBERSHIP } from '../lib/sql.js';
 import { PASS_CONDITIONS, PASS_END, PASS_JSON } from './sql.js';
 
 export const readPass = (db, now, id) =>
@@ -73,6 +74,6 @@ export const forgetOldGuests = (db, now) =>
 export const forgetGuestsOf = (tx, userId) =>
   tx.run(
     `${FORGET_GUESTS}
-     where membership_id = any(array(select id from memberships where user_id = $1))`,
+     where membership_id = ${ANY_OWN_MEMBERSHIP}`,
     [userId],
   );

@@ -20,7 +20,7 @@ export const liveUpdatesPlugin = fp(async (app, { config, log, db, clock }) => {
     try {
       const { token } = socket.handshake.auth;
       const tokenHash = typeof token === 'string' ? digestOf(token) : null;
-      const [found] = await findCallers(db, clock.now(), undefined, [{ tokenHash }]);
+      const [found] = await findCallers(db, clock.now(), 'none', [{ tokenHash }]);
       if (!found) return next(new Error('signed_out'));
       socket.join(found.caller.sessionId);
       next();

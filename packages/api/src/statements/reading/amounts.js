@@ -1,4 +1,4 @@
-import { readRon } from '@ograda/shared/money';
+import { readRon, toBani } from '@ograda/shared/money';
 import { unreadable } from './problems.js';
 
 const CURRENCY_CODES = new Set(Intl.supportedValuesOf('currency'));
@@ -9,8 +9,6 @@ const OUTGOING = /^[-(]|(-|d[br]?)$/i;
 const SIGNS = /^[-+(]|([-+)]|d[br]?|cr?)$/gi;
 const THOUSANDS_ONLY = /^[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/;
 const MAX_RON = 1e10;
-
-export const toBani = (ron) => Math.round(ron * 100);
 
 function currencyNamed(word) {
   const name = word.toUpperCase();

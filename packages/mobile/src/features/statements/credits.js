@@ -1,3 +1,4 @@
+import { toBani } from '@ograda/shared/money';
 import { READY_MATCHES } from '@ograda/shared/statements';
 
 export const CREDIT_GROUPS = ['ready', 'unclear', 'settled'];
@@ -18,7 +19,7 @@ export function groupCredits(credits, leftOutIds) {
 }
 
 export const sumOfCredits = (credits) =>
-  credits.reduce((bani, { amountRon }) => bani + Math.round(amountRon * 100), 0) / 100;
+  credits.reduce((bani, { amountRon }) => bani + toBani(amountRon), 0) / 100;
 
 /** The key under which a credit's state is worded. */
 export function stateOfCredit({ match, doubt, leftOut, reversed, reference }) {
