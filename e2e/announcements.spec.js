@@ -1,4 +1,4 @@
-import { unreadKindsOf } from '../packages/api/test/support/unread.js';
+import { unreadKindsOf } from '../packages/api/test/support/notices.js';
 import { expect, expectAccessible, test } from './support/journey.js';
 
 test("an announcement appears on a resident's screen, and goes when taken down", async ({

@@ -1,12 +1,11 @@
 import { recordCash, startTransfer, validToOf } from '../packages/api/test/support/payments.js';
 import { expect, expectAccessible, test } from './support/journey.js';
+import { press, shown } from './support/locators.js';
 
 const LAPTOP = { viewport: { width: 1280, height: 800 }, isMobile: false };
 
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 const payLink = (page) => page.getByRole('link', { name: 'Pay', exact: true });
-const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
 
 let admin, ana;
 

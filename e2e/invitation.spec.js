@@ -4,11 +4,10 @@ import { pdf } from 'pdf-to-img';
 import sharp from 'sharp';
 import { signInCodeIn } from '../dev/server/stand-ins/inbox.js';
 import { expect, expectAccessible, test } from './support/journey.js';
+import { press } from './support/locators.js';
 
 const INVITE_CODE = /^[A-HJKMNP-Z2-9]{6}$/;
 const MM_PER_POINT = 25.4 / 72;
-
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 /** Prints the page that the app hands to the browser, and reads the sheet as a camera would. */
 async function printPoster(page, button) {

@@ -1,4 +1,5 @@
-import { unreadKindsOf } from '../packages/api/test/support/unread.js';
+import { unreadKindsOf } from '../packages/api/test/support/notices.js';
+import { postPlate } from '../packages/api/test/support/parking.js';
 import { expect, expectAccessible, test } from './support/journey.js';
 
 async function askFor(page, plate) {
@@ -13,7 +14,7 @@ test('a blocked resident gets "On my way", and only the admin sees who is who', 
   const admin = await api.newAdmin();
   const elena = await api.newResident(admin, { name: 'Elena Neagu' });
   const mihai = await api.newResident(admin, { name: 'Mihai Voicu' });
-  await mihai.post(`/memberships/${mihai.membershipId}/plates`, { number: 'B123ABC' });
+  await postPlate(mihai, 'B123ABC');
   const owner = await open(mihai);
   const asker = await open(elena);
 
@@ -41,7 +42,7 @@ test('a blocked resident gets "On my way", and only the admin sees who is who', 
 test("one's own car and an unknown one each get their next step", async ({ api, open, errors }) => {
   errors.allow(/status of 400/);
   const ana = await api.newResident(await api.newAdmin());
-  await ana.post(`/memberships/${ana.membershipId}/plates`, { number: 'B123ABC' });
+  await postPlate(ana, 'B123ABC');
   const page = await open(ana, '/move-requests');
 
   await askFor(page, 'B123ABC');

@@ -1,9 +1,8 @@
 import { parkingSteps, postPlate } from '../packages/api/test/support/parking.js';
 import { expect, expectAccessible, test } from './support/journey.js';
+import { button } from './support/locators.js';
 
 const NOT_WORKING = 'Not working yet – tell the administrator';
-
-const button = (within, name) => within.getByRole('button', { name, exact: true });
 
 async function gateAnswers(api, member, number, answer) {
   api.gate.answerPlate(member.associationId, number, answer);

@@ -1,6 +1,7 @@
 import { bodyOf } from '../packages/api/test/support/client.js';
 import { requestPass } from '../packages/api/test/support/passes.js';
 import { expect, expectAccessible, test } from './support/journey.js';
+import { shown } from './support/locators.js';
 
 const NEXT_YEAR = new Date().getFullYear() + 1;
 
@@ -8,7 +9,6 @@ const issued = (host, fields) => bodyOf(requestPass(host, new Date(), fields));
 const passesOf = async (host) =>
   (await host.read(`/associations/${host.associationId}/passes`)).items;
 const button = (page, name) => page.getByRole('button', { name });
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
 async function enterGuest(page, plate, name) {
   await page.getByRole('textbox', { name: 'Plate' }).fill(plate);

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { DAY } from '../src/lib/clock.js';
 import { startApi } from './support/api.js';
 import { bodyOf, outcomeOf } from './support/client.js';
+import { noticeTexts } from './support/notices.js';
 import { listenAs } from './support/socket.js';
 
 const { clock, newAdmin, newPending, newResident, url } = await startApi();
@@ -11,10 +12,6 @@ const { clock, newAdmin, newPending, newResident, url } = await startApi();
 const pathOf = ({ associationId }) => `/associations/${associationId}/announcements`;
 const post = (person, fields) =>
   person.post(pathOf(person), { title: 'No water on Friday', body: 'From 9 to 14.', ...fields });
-const noticesOf = async (person) =>
-  (await person.read('/notifications')).items
-    .filter(({ kind }) => kind === 'announcement')
-    .map(({ text }) => text);
 
 test('an announcement reaches approved members once, live, and no one else', async (t) => {
   const admin = await newAdmin();
@@ -32,9 +29,10 @@ test('an announcement reaches approved members once, live, and no one else', asy
   assert.deepEqual(answers.map(outcomeOf).sort(), ['200', '201']);
   await residents.hears({ entity: 'announcement', id });
   assert.deepEqual((await resident.read(pathOf(resident))).items, [answers[0].body]);
-  assert.deepEqual(await noticesOf(resident), ['No water on Friday']);
+  assert.deepEqual(await noticeTexts(resident, 'announcement'), ['No water on Friday']);
 
-  for (const person of [admin, pending, outsider]) assert.deepEqual(await noticesOf(person), []);
+  for (const person of [admin, pending, outsider])
+    assert.deepEqual(await noticeTexts(person, 'announcement'), []);
   assert.ok(pendings.heard.every(({ entity }) => entity !== 'announcement'));
   assert.equal(outcomeOf(await pending.get(pathOf(admin))), '403 proof_needed');
   assert.equal(outcomeOf(await outsider.get(pathOf(admin))), '404 not_found');
@@ -49,7 +47,7 @@ test('an announcement needs a title and a text, and both stay as they were writt
   const title = '<b>{{association}}</b> $t(someone)';
   const posted = await bodyOf(post(admin, { title, body: 'One.\r\n\r\nTwo. ' }));
   assert.deepEqual([posted.title, posted.body], [title, 'One.\n\nTwo.']);
-  assert.deepEqual(await noticesOf(resident), [title]);
+  assert.deepEqual(await noticeTexts(resident, 'announcement'), [title]);
 });
 
 test('only an admin takes an announcement down, and its notifications go with it', async () => {
@@ -62,7 +60,7 @@ test('only an admin takes an announcement down, and its notifications go with it
 
   assert.equal(outcomeOf(await admin.delete(`/announcements/${id}`)), '204');
   assert.deepEqual((await resident.read(pathOf(resident))).items, [kept]);
-  assert.deepEqual(await noticesOf(resident), [kept.title]);
+  assert.deepEqual(await noticeTexts(resident, 'announcement'), [kept.title]);
   const { items } = await admin.read(`/associations/${admin.associationId}/history`);
   assert.equal(items[0].text, 'Announcement taken down: Sent by mistake');
 });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startApi } from './support/api.js';
 import { bodyOf } from './support/client.js';
+import { postPlate } from './support/parking.js';
 import { recordCash, startTransfer } from './support/payments.js';
 
 const api = await startApi();
@@ -37,7 +38,7 @@ test('members’ names, flats, phones and plates stay text', async () => {
   for (const name of ['+1', '-2+3', '=1+1', '@SUM(A1)']) {
     await api.newPending(admin, { name, unitLabel: '1-2', phone: '+4915123456789' });
   }
-  await bodyOf(admin.post(`/memberships/${admin.membershipId}/plates`, { number: '12E345' }));
+  await bodyOf(postPlate(admin, '12E345'));
 
   const rest = ';Ap. 1-2;0049 1512 3456789;Resident;Pending;;None;;2027-01-10;2027-01-10';
   assert.deepEqual(await rowsOf(admin, 'memberships'), [

@@ -3,11 +3,11 @@ import { afterEach, test } from 'node:test';
 import { HOUR, MINUTE } from '../src/lib/clock.js';
 import { startApi } from './support/api.js';
 import { bodyOf, outcomeOf } from './support/client.js';
+import { noticeTitles } from './support/notices.js';
 import {
   gateList,
   gatePath,
   labelsOf,
-  noticeTitles,
   parkingSteps,
   postPlate,
   readPlates,

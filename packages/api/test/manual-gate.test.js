@@ -3,14 +3,8 @@ import { test } from 'node:test';
 import { DAY, HOUR } from '../src/lib/clock.js';
 import { startApi } from './support/api.js';
 import { bodyOf, outcomeOf } from './support/client.js';
-import {
-  gateList,
-  gatePath,
-  labelsOf,
-  noticeTitles,
-  parkingSteps,
-  postPlate,
-} from './support/parking.js';
+import { noticeTitles } from './support/notices.js';
+import { gateList, gatePath, labelsOf, parkingSteps, postPlate } from './support/parking.js';
 
 const api = await startApi();
 const { gate, mailer, newAdmin, newResident, runJobs } = api;

@@ -4,6 +4,8 @@ import { test } from 'node:test';
 import { DAY, HOUR } from '../src/lib/clock.js';
 import { startApi } from './support/api.js';
 import { bodyOf, outcomeOf } from './support/client.js';
+import { noticeTitles } from './support/notices.js';
+import { postPlate } from './support/parking.js';
 import { requestPass } from './support/passes.js';
 import { listenAs } from './support/socket.js';
 
@@ -16,10 +18,6 @@ const ask = (asker, plate, id) => asker.post(pathOf(asker), { id, plate });
 const asked = (asker, plate = CAR) => bodyOf(ask(asker, plate));
 const answer = (person, { id }) => person.post(`/move-requests/${id}/answer`);
 const requestsOf = async (person, query = '') => (await person.read(pathOf(person) + query)).items;
-const noticesOf = async (person) =>
-  (await person.read('/notifications')).items
-    .filter(({ kind }) => kind === 'move_request')
-    .map(({ title }) => title);
 
 async function newYard() {
   const admin = await newAdmin();
@@ -27,7 +25,7 @@ async function newYard() {
     newResident(admin, { name: 'Elena Neagu', phone: '+40741111111', unitLabel: 'Ap. 31' }),
     newResident(admin, { name: 'Mihai Voicu', phone: '+40742222222', unitLabel: 'Ap. 58' }),
   ]);
-  await bodyOf(owner.post(`/memberships/${owner.membershipId}/plates`, { number: CAR }));
+  await bodyOf(postPlate(owner, CAR));
   return { admin, asker, owner };
 }
 
@@ -86,7 +84,7 @@ test('one answer reaches everyone who waits for that car, once', async () => {
   const statuses = async () => (await requestsOf(owner)).map(({ status }) => status);
   assert.deepEqual(await statuses(), Array(3).fill('on_my_way'));
   for (const person of [asker, admin]) {
-    assert.deepEqual(await noticesOf(person), ['The driver is on the way']);
+    assert.deepEqual(await noticeTitles(person, 'move_request'), ['The driver is on the way']);
   }
 
   await asked(asker);
@@ -106,15 +104,18 @@ test("a guest's host is asked, also once the guest has overstayed", async () => 
     clock.advance(wait);
     assert.equal((await asked(asker, 'IS44DAN')).status, status);
   }
-  assert.deepEqual(await noticesOf(host), Array(2).fill('Your guest’s car is in the way'));
+  assert.deepEqual(
+    await noticeTitles(host, 'move_request'),
+    Array(2).fill('Your guest’s car is in the way'),
+  );
 });
 
 test("a resident's car that is also on a pass is its owner's to move", async () => {
   const { admin, asker, owner } = await newYard();
   await bodyOf(requestPass(admin, clock.now(), { plate: CAR }));
   await asked(asker);
-  assert.deepEqual(await noticesOf(owner), ['Please move your car']);
-  assert.deepEqual(await noticesOf(admin), []);
+  assert.deepEqual(await noticeTitles(owner, 'move_request'), ['Please move your car']);
+  assert.deepEqual(await noticeTitles(admin, 'move_request'), []);
 });
 
 test("one's own car or guest is pointed out, and uses up no request", async () => {
@@ -155,7 +156,7 @@ test('for an owner with no account, the admins are asked to call and can answer'
 
   const request = await asked(asker, 'IS01LUP');
   assert.equal(request.status, 'with_admins');
-  assert.deepEqual(await noticesOf(admin), ['Please call a car’s owner']);
+  assert.deepEqual(await noticeTitles(admin, 'move_request'), ['Please call a car’s owner']);
   await bodyOf(answer(admin, request));
   assert.equal((await requestsOf(asker))[0].status, 'on_my_way');
 });
@@ -181,7 +182,7 @@ test('a member has 5 requests a day: unknown cars count, and a repeat does not',
     [outcomeOf(refused), refused.body.error.limit],
     ['429 too_many', 'move_requests'],
   );
-  assert.equal((await noticesOf(owner)).length, 1);
+  assert.equal((await noticeTitles(owner, 'move_request')).length, 1);
 
   clock.advance(DAY);
   assert.equal(outcomeOf(await ask(asker, CAR)), '201');

@@ -4,6 +4,7 @@ import { beforeEach, test } from 'node:test';
 import { DAY, HOUR } from '../src/lib/clock.js';
 import { startApi } from './support/api.js';
 import { bodyOf, outcomeOf } from './support/client.js';
+import { noticesOf } from './support/notices.js';
 import { requestPass } from './support/passes.js';
 import { listenAs } from './support/socket.js';
 
@@ -20,8 +21,6 @@ const reread = ({ id }) => admin.read(`/passes/${id}`);
 const list = (person, query = {}) =>
   person.get(`/associations/${person.associationId}/passes?${new URLSearchParams(query)}`);
 const guestsIn = async (answer) => (await bodyOf(answer)).items.map((pass) => pass.guestName);
-const passNotices = async (person) =>
-  (await person.read('/notifications')).items.filter(({ kind }) => kind === 'pass');
 const revocationsOf = async ({ membershipId }) =>
   (await admin.read(`/memberships/${membershipId}/history`)).items.filter(
     ({ action }) => action === 'pass_revoked',
@@ -124,7 +123,7 @@ test("an admin's revocation tells the issuer once, and the history omits the gue
   assert.deepEqual([first.status, first.revokedBy, second], ['revoked', 'admin', first]);
   await hears({ entity: 'pass', id: pass.id });
   assert.deepEqual(
-    (await passNotices(host)).map(({ refId }) => refId),
+    (await noticesOf(host, 'pass')).map(({ refId }) => refId),
     [pass.id],
   );
   await runJobs();
@@ -141,7 +140,7 @@ test("an admin's revocation tells the issuer once, and the history omits the gue
 test("cancelling one's own pass tells nobody and is not in the history", async () => {
   const host = await newResident(admin);
   assert.equal((await revoke(host, await issued(host))).revokedBy, 'issuer');
-  assert.deepEqual([await passNotices(host), await revocationsOf(host)], [[], []]);
+  assert.deepEqual([await noticesOf(host, 'pass'), await revocationsOf(host)], [[], []]);
 });
 
 test('an admin filters, searches and pages all passes', async () => {

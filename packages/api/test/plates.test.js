@@ -4,7 +4,8 @@ import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { startApi } from './support/api.js';
 import { bodyOf, outcomeOf } from './support/client.js';
-import { labelsOf, noticeTitles, parkingSteps, postPlate, readPlates } from './support/parking.js';
+import { noticeTitles } from './support/notices.js';
+import { labelsOf, parkingSteps, postPlate, readPlates } from './support/parking.js';
 import { listenAs } from './support/socket.js';
 
 const api = await startApi();

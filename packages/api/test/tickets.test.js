@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { startApi } from './support/api.js';
 import { bodyOf, outcomeOf } from './support/client.js';
+import { noticesOf, noticeTexts } from './support/notices.js';
 import { listenAs } from './support/socket.js';
 import { postTicket } from './support/tickets.js';
 
@@ -19,8 +20,6 @@ const threadOf = async (person, { id }) =>
   (await person.read(`/tickets/${id}/messages`)).items
     .map(({ body, status }) => body ?? status)
     .reverse();
-const noticesOf = async (person) =>
-  (await person.read('/notifications')).items.filter(({ kind }) => kind.startsWith('ticket_'));
 
 async function newThread(fields) {
   const admin = await newAdmin();
@@ -82,18 +81,15 @@ test('each side hears of the other, by e-mail too for a reply, and nobody of the
   await bodyOf(setStatus(admin, ticket, 'in_progress'));
   await bodyOf(reply(author, ticket, 'Thank you.'));
 
+  assert.deepEqual(await noticeTexts(admin, 'ticket_'), [
+    'Radu Matei has reported: “<b>Lift</b> {{actor}}”.',
+    'Radu Matei has written in “<b>Lift</b> {{actor}}”.',
+  ]);
   assert.deepEqual(
-    (await noticesOf(admin)).map((notice) => notice.text),
+    (await noticesOf(author, 'ticket_')).map(({ kind, refId }) => [kind, refId]),
     [
-      'Radu Matei has written in “<b>Lift</b> {{actor}}”.',
-      'Radu Matei has reported: “<b>Lift</b> {{actor}}”.',
-    ],
-  );
-  assert.deepEqual(
-    (await noticesOf(author)).map(({ kind, refId }) => [kind, refId]),
-    [
-      ['ticket_status', ticket.id],
       ['ticket_reply', ticket.id],
+      ['ticket_status', ticket.id],
     ],
   );
   await runJobs();
@@ -158,7 +154,7 @@ test('a message sent again is written and notified once', async () => {
   const answers = await Promise.all([1, 2, 3].map(() => reply(admin, ticket, 'Friday.', { id })));
   assert.deepEqual(answers.map(outcomeOf).sort(), ['200', '200', '201']);
   assert.deepEqual(await threadOf(author, ticket), ['Friday.']);
-  assert.equal((await noticesOf(author)).length, 1);
+  assert.equal((await noticesOf(author, 'ticket_')).length, 1);
 });
 
 test('someone who joins again reads their earlier tickets while pending, and writes none', async () => {
@@ -167,13 +163,13 @@ test('someone who joins again reads their earlier tickets while pending, and wri
   await bodyOf(reply(admin, ticket, 'While away.'));
   assert.equal((await author.get(`/tickets/${ticket.id}`)).status, 404);
   assert.equal((await admin.read(`/tickets/${ticket.id}`)).author.phone, null);
-  assert.deepEqual(await noticesOf(author), []);
+  assert.deepEqual(await noticesOf(author, 'ticket_'), []);
 
   const again = await newPending(admin, { user: author });
   await bodyOf(reply(admin, ticket, 'Welcome back.'));
   assert.deepEqual(await titlesSeenBy(again), [ticket.title]);
   assert.deepEqual(await threadOf(again, ticket), ['While away.', 'Welcome back.']);
-  assert.equal((await noticesOf(again)).length, 1);
+  assert.equal((await noticesOf(again, 'ticket_')).length, 1);
   for (const answer of [await postTicket(again), await reply(again, ticket)]) {
     assert.equal(outcomeOf(answer), '403 proof_needed');
   }

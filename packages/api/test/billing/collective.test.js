@@ -3,8 +3,8 @@ import { beforeEach, test } from 'node:test';
 import { createTestStores } from '../../../../dev/server/stand-ins/stores.js';
 import { startApi } from '../support/api.js';
 import { bodyOf, outcomeOf } from '../support/client.js';
+import { noticesOf } from '../support/notices.js';
 import {
-  noticesOf,
   orderPayment,
   payByTestCard,
   payForAllFlats,

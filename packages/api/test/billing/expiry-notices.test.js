@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { createJobRunner } from '../../src/job-runner.js';
 import { startApi } from '../support/api.js';
-import { noticesOf, payForAllFlats, recordCash, subscriptionOf } from '../support/payments.js';
+import { noticesOf, noticeTitles } from '../support/notices.js';
+import { payForAllFlats, recordCash, subscriptionOf } from '../support/payments.js';
 
 const { clock, mailer, newAdmin, newResident, runJobs, services } = await startApi();
 const secondWorker = await createJobRunner(services);
@@ -19,7 +20,7 @@ beforeEach(async () => {
 async function titlesAt(moment, person = ana) {
   clock.set(moment);
   await Promise.all([runJobs(), secondWorker.drain()]);
-  return (await noticesOf(person, 'sub_')).map(({ title }) => title);
+  return noticeTitles(person, 'sub_');
 }
 
 test('two workers send each notice once, from 09:00: 7 days before, 1 day before and on the day', async () => {

@@ -4,8 +4,8 @@ import { beforeEach, test } from 'node:test';
 import { DAY, MINUTE } from '../../src/lib/clock.js';
 import { startApi } from '../support/api.js';
 import { bodyOf, outcomeOf } from '../support/client.js';
+import { noticesOf } from '../support/notices.js';
 import {
-  noticesOf,
   orderPayment,
   payByTestCard,
   recordCash,

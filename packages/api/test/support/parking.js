@@ -19,15 +19,6 @@ export const gatePath = ({ associationId }) => `/associations/${associationId}/g
 export const gateList = async (admin, list) =>
   (await admin.read(`${gatePath(admin)}/plates?list=${list}`)).items.map(({ number }) => number);
 
-/** The titles of a person's notifications of one kind, oldest first. */
-export async function noticeTitles(person, kind) {
-  const { items } = await person.read('/notifications');
-  return items
-    .filter((item) => item.kind === kind)
-    .map(({ title }) => title)
-    .reverse();
-}
-
 /** Steps that the tests of plates and gates share, on the result of `startApi`. */
 export function parkingSteps({ clock, db, gate, runJobs }) {
   async function letPass(ms) {

@@ -28,9 +28,3 @@ export const subscriptionOf = (person) =>
   person.read(`/memberships/${person.membershipId}/subscription`);
 
 export const validToOf = async (person) => (await subscriptionOf(person)).validTo;
-
-/** A person's notifications whose kind starts with `kind`, oldest first. */
-export async function noticesOf(person, kind) {
-  const { items } = await person.read('/notifications?limit=200');
-  return items.filter((notice) => notice.kind.startsWith(kind)).reverse();
-}
