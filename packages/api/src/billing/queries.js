@@ -1,10 +1,10 @@
 import { ROMANIAN_TIME } from '@ograda/shared/associations';
 import { PENDING_DAYS } from '@ograda/shared/billing';
-import { TODAY } from '../lib/clock.js';
+import { NOW, TODAY } from '../lib/clock.js';
 import { jsonPageOf } from '../lib/paging.js';
 
 /** Stores sell fixed products, so each is named by its amount in bani. */
-export const PRODUCT_ID = `
+const PRODUCT_ID = `
   case when p.method in ('card', 'wallet') then 'parking.' || (p.amount_ron * 100)::bigint end`;
 
 const PAYMENT_FIELDS = `
@@ -84,3 +84,30 @@ export const readMonthlyTotals = (db, now, associationId) =>
      ) paid`,
     [now, associationId],
   );
+
+export const isPurchaseKnown = (tx, { store, transactionId }) =>
+  tx.value('select exists (select from store_purchases where store = $1 and transaction_id = $2)', [
+    store,
+    transactionId,
+  ]);
+
+export const insertPurchase = (tx, paymentId, { store, transactionId }) =>
+  tx.run(
+    `insert into store_purchases (store, transaction_id, payment_id, finish_due_at)
+     values ($2, $3, $4, ${NOW})`,
+    [tx.now, store, transactionId, paymentId],
+  );
+
+export const leaseUnfinishedPurchases = (db, now) =>
+  db.rows(
+    `update store_purchases set finish_due_at = ${NOW} + interval '5 minutes'
+     where payment_id = any(array(
+       select payment_id from store_purchases where finish_due_at <= ${NOW}
+       order by finish_due_at limit 5 for update skip locked))
+     returning store, transaction_id, payment_id,
+       (select ${PRODUCT_ID} from payments p where p.id = payment_id) as product_id`,
+    [now],
+  );
+
+export const markPurchaseFinished = (db, paymentId) =>
+  db.run('update store_purchases set finish_due_at = null where payment_id = $1', [paymentId]);

@@ -1,12 +1,7 @@
 import { PENDING_DAYS } from '@ograda/shared/billing';
 import { MAX_MONTHS } from '@ograda/shared/limits';
-import {
-  holdsNeighbourOf,
-  holdsTwinOf,
-  indexBy,
-  indexPayments,
-  wasSettledAround,
-} from './lookalikes.js';
+import { holdsNeighbourOf, holdsTwinOf, wasSettledAround } from './lookalikes.js';
+import { indexBy, indexPayments } from './payment-index.js';
 import { daysBetween } from './reading/dates.js';
 
 /**
