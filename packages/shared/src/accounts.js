@@ -4,6 +4,9 @@ import { clearable, lineField, stripSeparators, typedField } from './fields.js';
 import { MAX_LENGTH } from './limits.js';
 
 export const LOCALE_CODES = ['ro', 'en', 'ru', 'de'];
+
+/** English is written with the day first and a 24-hour clock. */
+export const intlLocaleOf = (code) => (code === 'en' ? 'en-GB' : code);
 export const SIGN_IN_CODE_LENGTH = 6;
 
 const withoutMarks = (typed) => typed.replace(/\p{Cf}/gu, '');

@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { LOCALE_CODES } from '@ograda/shared/accounts';
+import { intlLocaleOf, LOCALE_CODES } from '@ograda/shared/accounts';
 import { ROMANIAN_TIME } from '@ograda/shared/associations';
 import { spacePlate } from '@ograda/shared/plates';
 import { startPlainSentences } from '@ograda/shared/sentences';
@@ -37,7 +37,7 @@ const FORMATS = {
 // i18next's own cache of formats is keyed by all of a sentence's values, and so grows for ever.
 for (const [name, makeFormat] of Object.entries(FORMATS)) {
   const formats = Object.fromEntries(
-    LOCALE_CODES.map((locale) => [locale, makeFormat(locale === 'en' ? 'en-GB' : locale)]),
+    LOCALE_CODES.map((locale) => [locale, makeFormat(intlLocaleOf(locale))]),
   );
   i18n.services.formatter.add(name, (value, locale) => formats[locale](value));
 }

@@ -8,7 +8,7 @@ import { usePaymentGateway } from './payment-gateway';
 
 const entities = ['payment', 'membership'];
 
-export const usePayment = (id) => useRead(`/payments/${id}`, { entities });
+export const usePayment = (id) => useRead(`/payments/${encodeURIComponent(id)}`, { entities });
 
 export const useMemberPayments = (membershipId) =>
   usePagedRead(`/memberships/${membershipId}/payments`, { entities });

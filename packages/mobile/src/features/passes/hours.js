@@ -1,3 +1,4 @@
+import { intlLocaleOf } from '@ograda/shared/accounts';
 import { ROMANIAN_TIME } from '@ograda/shared/associations';
 import { addHours } from 'date-fns/addHours';
 import { isSameDay } from 'date-fns/isSameDay';
@@ -33,7 +34,7 @@ export function formatHours({ startsAt, endsAt }) {
 
 // date-fns reaches other zones through a part of Intl that Hermes lacks.
 const writeIn = (timeZone, when) =>
-  new Date(when).toLocaleString(i18n.language === 'en' ? 'en-GB' : i18n.language, {
+  new Date(when).toLocaleString(intlLocaleOf(i18n.language), {
     timeZone,
     day: 'numeric',
     month: 'long',
