@@ -11,6 +11,7 @@ const PAUSE_MS = 120;
 const MAX_LOOKS = 3000;
 
 export const PHOTO = await samplePicture(640, 480).jpeg().toBuffer();
+export const PHOTOS = [PHOTO, PHOTO];
 
 /**
  * A steady stream of residents who join, prove residence, add plates, invite guests, file tickets
@@ -51,7 +52,7 @@ export function startLoad({ newUser }) {
       await create('passes', user, `${association}/passes`, pass);
     }
 
-    const ticket = { title: 'Light out', description: 'At the ramp.', photos: [PHOTO, PHOTO] };
+    const ticket = { title: 'Light out', description: 'At the ramp.', photos: PHOTOS };
     const ticketId = await create('tickets', user, `${association}/tickets`, ticket, formOf);
     await create('messages', admin, `/tickets/${ticketId}/messages`, { body: 'On its way.' });
 

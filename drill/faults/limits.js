@@ -12,10 +12,11 @@ const QUICK_MS = 2000;
 
 export const limits = {
   title: 'each limit exceeded tenfold',
+  underLoad: true,
   // The drill stands where the proxy would, and so can say which address a request came from.
   settings: { TRUSTED_PROXIES: '127.0.0.1' },
 
-  async run({ apis, smtp, after }, note) {
+  async run({ apis, smtp, load, after }, note) {
     let peak = 0;
     const watch = setInterval(async () => {
       peak = Math.max(
@@ -25,7 +26,10 @@ export const limits = {
     }, 200);
     after(() => clearInterval(watch));
 
-    /** Makes `times` requests over the replicas, all but `allowed` of which must get `refusal`. */
+    /**
+     * Makes `times` requests over the replicas, all but `allowed` of which must get `refusal`. What
+     * those few create in `table` goes into the ledger, so the audit shows that no other stored a row.
+     */
     async function exceed(what, options, send) {
       const { as, refusal, allowed = 0, times = 10 * (allowed || 1), replicas = apis } = options;
       const attempt = (_, index) => {
@@ -37,6 +41,9 @@ export const limits = {
       const answers = await Promise.all(
         Array.from({ length: times }, (...args) => limit(attempt, ...args)),
       );
+
+      const created = answers.filter(({ status }) => status === 201).map(({ body }) => body.id);
+      if (options.table) load.record(options.table, ...created);
 
       const refused = answers.filter((answer) => outcomeOf(answer) === refusal);
       const outcomes = [...new Set(answers.map(outcomeOf))].join(', ');
@@ -56,12 +63,15 @@ export const limits = {
 
     const people = createPeople(apis[0].url, smtp.inbox);
     const admin = await people.newAdmin();
+    load.record('associations', admin.associationId);
     await exceedSignIn(exceed, people, smtp.inbox);
     await exceedCounts(exceed, people, admin);
-    await exceedSizes(exceed, admin);
+    await exceedSizes(exceed, admin, load);
 
-    const requests = { as: await people.signIn(), replicas: [apis[1]], refusal: '429 too_many' };
-    await exceed('requests a minute', { ...requests, allowed: 600 }, ({ get }) => get('/me'));
+    const rate = { allowed: 600, replicas: [apis[1]], refusal: '429 too_many' };
+    const askForProfile = ({ get }) => get('/me');
+    await exceed('requests from a session', { ...rate, as: await people.signIn() }, askForProfile);
+    await exceed('requests from an IP', { ...rate, from: () => '127.7.0.1' }, askForProfile);
 
     clearInterval(watch);
     note(`an API process took ${peak} MB at most`);
