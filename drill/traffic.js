@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { bodyOf, createCaller } from '../packages/api/test/support/client.js';
@@ -13,6 +14,7 @@ export function createTraffic({ apis, smtp }) {
   const anyReplica = () => apis[randomInt(apis.length)].url;
   const answers = [];
   const ending = new AbortController();
+  setMaxListeners(0, ending.signal);
   const pause = (ms) => sleep(ms, null, { signal: ending.signal });
 
   function callerWith(token) {

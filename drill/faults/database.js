@@ -8,6 +8,9 @@ import { percentile, secondsUntil } from '../waiting.js';
 const END_ALL_SESSIONS = `select pg_terminate_backend(pid) from pg_stat_activity
   where datname = current_database() and usename = current_user and pid <> pg_backend_pid()`;
 
+// The pool gives up on a connection after 5 s, and the app on a read after 10.
+const SLOWEST_MS = 7000;
+
 export const database = {
   title: 'every database connection cut; the database unreachable for 10 s',
   underLoad: true,
@@ -28,7 +31,11 @@ export const database = {
 
     relay.setReachable(false);
     relay.cut();
-    const [outage, healthMeanwhile] = await Promise.all([traffic.watchFor(10_000), health()]);
+    const [outage, itsStart, healthMeanwhile] = await Promise.all([
+      traffic.watchFor(10_000),
+      traffic.watchFor(3000),
+      health(),
+    ]);
     const meanwhile = outage.answers();
     relay.setReachable(true);
     assert.deepEqual(healthMeanwhile, [503, 503]);
@@ -40,6 +47,10 @@ export const database = {
     const isHealthy = async () => (await health()).every((status) => status === 200);
     note(`both replicas were healthy ${await secondsUntil('service returns', isHealthy)} s later`);
     await load.stop();
+    assert.ok(
+      percentile(itsStart.answers(), 1) < SLOWEST_MS,
+      'a request was kept waiting for its 503',
+    );
     note(`the gate and the mail had caught up ${await secondsUntilCaughtUp(site)} s later`);
   },
 };

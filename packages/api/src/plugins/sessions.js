@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { idField } from '@ograda/shared/fields';
 import DataLoader from 'dataloader';
 import fp from 'fastify-plugin';
@@ -6,6 +7,9 @@ import { touchSession } from '../auth/queries.js';
 import { remembered } from '../lib/remembered.js';
 import { digestOf } from '../lib/secrets.js';
 import { touchMembership } from '../members/queries.js';
+
+// A query that hangs, as on a dead connection, must not hold up the requests that come after it.
+const MAX_BATCH_WAIT_MS = 250;
 
 /**
  * Finds out who is calling, and how they stand to the row that the route is about:
@@ -22,7 +26,7 @@ export const sessionsPlugin = fp(async (app, { db, clock }) => {
     const batchScheduleFn = (send) => previous.then(() => setImmediate(send));
     function load(asked) {
       const found = findCallers(db, clock.now(), table, asked);
-      previous = found.catch(() => {});
+      previous = Promise.race([found.catch(() => {}), sleep(MAX_BATCH_WAIT_MS)]);
       return found;
     }
     return new DataLoader(load, { cache: false, batchScheduleFn });
