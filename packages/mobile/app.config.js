@@ -116,7 +116,8 @@ module.exports = {
         locationWhenInUsePermission: prompts.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // Never shown. The module links Core Motion, so the App Store refuses a build without it.
+        motionUsagePermission: prompts.NSMotionUsageDescription,
       },
     ],
   ],
