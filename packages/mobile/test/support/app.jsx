@@ -8,7 +8,7 @@ import { api } from '../../src/lib/api';
 import { beginSession, endSession } from '../../src/lib/session';
 import { aMembership, USER } from './people';
 
-export { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
+export { act, fireEvent, screen } from 'expo-router/testing-library';
 export { aMembership, USER };
 
 export const pageOf = (...items) => ({ items, next: null });

@@ -1,3 +1,4 @@
+import { intlLocaleOf } from '@ograda/shared/accounts';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { startOfToday } from 'date-fns/startOfToday';
 import { useState } from 'react';
@@ -16,7 +17,7 @@ export function MomentPicker({ title, initial, onPick, onClose }) {
         accessibilityLabel={title}
         mode="datetime"
         display="spinner"
-        locale={i18n.language === 'en' ? 'en-GB' : i18n.language}
+        locale={intlLocaleOf(i18n.language)}
         minimumDate={startOfToday()}
         value={moment}
         onValueChange={(event, picked) => setMoment(picked)}
