@@ -29,6 +29,17 @@ test('another language falls back to English, until one is picked', async ({ api
   await expect(page.getByRole('heading', { name: 'Настройки' })).toBeVisible();
 });
 
+test('what the API words follows the language too', async ({ api, open }) => {
+  const admin = await api.newAdmin({ locale: 'ro' });
+  await api.newPending(admin);
+  const page = await open(admin, '/privacy', { locale: 'de-DE' });
+  const history = page.waitForResponse(/api\/.*history/);
+  await page.route('**/api/me', (route) => history.then(() => route.continue()));
+
+  await page.goto('/admin/history');
+  await expect(page.getByText('Beitritt angefragt')).toBeVisible();
+});
+
 test('a resident turns e-mail notices off and leaves the association', async ({
   api,
   open,

@@ -32,7 +32,7 @@ export function useFreshUser() {
   return useUser();
 }
 
-/** Keeps `User.locale`, in which e-mails and notifications are written, on the app's language. */
+/** Keeps `User.locale`, in which the API words its texts, on the app's language. */
 export function useLocaleOnAccount({ locale }) {
   const { language } = useTranslation().i18n;
   const online = useOnline();
@@ -41,7 +41,7 @@ export function useLocaleOnAccount({ locale }) {
     if (!online || locale === language) return;
     // A failure is made good at the next start or reconnect.
     changeUser({ locale: language }).then(
-      () => refreshEntities(['notification']),
+      () => refreshEntities(['all']),
       () => {},
     );
   }, [online, locale, language]);
