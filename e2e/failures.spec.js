@@ -38,6 +38,11 @@ test('a form is kept through a server error, and Retry saves it', async ({ api, 
   await expect(page.getByLabel('First and last name')).toHaveValue('Ana Popescu');
   await expect(offlineBar(page)).toBeHidden();
 
+  await page.getByRole('alert').getByRole('button', { name: 'Dismiss' }).click();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+
   await page.unroute('**/api/me');
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();

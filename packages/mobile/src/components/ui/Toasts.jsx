@@ -26,6 +26,7 @@ function Done({ text }) {
   );
 }
 
+// It stays for a while, so it lies below the header and leaves the way back free.
 function Problem({ text, retry }) {
   const { t } = useTranslation();
 
@@ -35,17 +36,16 @@ function Problem({ text, retry }) {
   }
 
   return (
-    <View className="w-full max-w-sheet px-4">
-      <Card dark flush role="alert" className="min-h-14 flex-row items-center gap-3 py-2 pl-4 pr-2">
-        <Icon icon={TriangleAlert} />
-        <Text variant="strong" className="flex-1">
-          {text}
-        </Text>
-        {retry ? (
-          <Button small variant="plain" label={t('retry')} onPress={tryAgain} />
-        ) : (
-          <IconButton variant="bare" icon={X} label={t('dismiss')} onPress={() => Toast.hide()} />
-        )}
+    <View className="mt-16 w-full max-w-sheet px-4">
+      <Card dark flush role="alert" className="flex-row items-start gap-3 py-1.5 pl-4 pr-1">
+        <View className="h-11 justify-center">
+          <Icon icon={TriangleAlert} />
+        </View>
+        <View className="flex-1 items-start gap-2.5 py-3">
+          <Text variant="strong">{text}</Text>
+          {retry && <Button small variant="plain" label={t('retry')} onPress={tryAgain} />}
+        </View>
+        <IconButton variant="bare" icon={X} label={t('dismiss')} onPress={() => Toast.hide()} />
       </Card>
     </View>
   );
