@@ -216,3 +216,22 @@ test('a pending member is told why there are no tickets, and offered the phone',
   await expect(page.getByRole('button', { name: 'Call the administrator' })).toBeVisible();
   await expect(page.getByRole('link', { name: 'New ticket' })).toBeHidden();
 });
+
+test('a double tap on Send does not open the tab that appears under it', async ({ api, open }) => {
+  const page = await open(await api.newResident(await api.newAdmin()), '/tickets');
+  await beginTicket(page, 'Light out');
+
+  // The second tap is made in the page, on the first frame without the button.
+  await page.getByRole('button', { name: 'Send ticket' }).evaluate(async (button) => {
+    const { x, y, width, height } = button.getBoundingClientRect();
+    button.click();
+    while (button.isConnected) await new Promise(requestAnimationFrame);
+    const click = new MouseEvent('click', { bubbles: true, cancelable: true });
+    document.elementFromPoint(x + width / 2, y + height / 2).dispatchEvent(click);
+  });
+
+  await expect(page.getByRole('link', { name: /Light out/ })).toBeVisible();
+  await expect(page).toHaveURL('/tickets');
+  await page.getByRole('link', { name: 'Guests' }).tap();
+  await expect(page).toHaveURL('/guests');
+});

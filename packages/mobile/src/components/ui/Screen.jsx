@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '../../lib/connection';
 import { setPageTitle } from '../../lib/page';
 import { useIsWide } from '../../theme';
+import { Footer } from './Footer';
 import { Icon } from './Icon';
 import { ScreenHeader } from './ScreenHeader';
 import { Text } from './Text';
@@ -105,9 +106,9 @@ export function Screen({
           </View>
         )}
         {footer && (
-          <View style={{ paddingBottom: footSpace }} className={`${column} gap-2 pt-2`}>
+          <Footer style={{ paddingBottom: footSpace }} className={`${column} pt-2`}>
             {footer}
-          </View>
+          </Footer>
         )}
       </KeyboardAvoidingView>
       {dirty ? <UnsavedGuard /> : null}

@@ -5,6 +5,7 @@ import { Animated, Easing, KeyboardAvoidingView, Platform, ScrollView, View } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../theme';
 import { IconButton } from './Button';
+import { Footer } from './Footer';
 import { Layer } from './Layer';
 import { Surface } from './surface';
 import { Text } from './Text';
@@ -50,11 +51,17 @@ export function SheetFrame({ title, text, footer, overlays, onClose, children })
             <Rising>
               <View
                 style={{ paddingBottom: keyboardOpen || isWide ? 4 : Math.max(insets.bottom, 4) }}
-                className={`shrink bg-page ${isWide ? 'rounded-sheet' : 'rounded-t-sheet'}`}
+                className={`shrink border-sunken bg-page ${isWide ? 'rounded-sheet border' : 'rounded-t-sheet border-t'}`}
               >
                 <Surface value="page">
                   <View className="flex-row items-center gap-3 pb-1 pl-5 pr-4 pt-4">
-                    <Text variant="heading" role="heading" aria-level={2} className="flex-1">
+                    <Text
+                      variant="heading"
+                      role="heading"
+                      aria-level={2}
+                      maxFontSizeMultiplier={1.35}
+                      className="flex-1"
+                    >
                       {title}
                     </Text>
                     <IconButton icon={X} label={t('close')} onPress={() => void onClose()} />
@@ -66,7 +73,7 @@ export function SheetFrame({ title, text, footer, overlays, onClose, children })
                     {text ? <Text className="px-1">{text}</Text> : null}
                     {children}
                   </ScrollView>
-                  {footer && <View className="gap-2 px-4 pb-3">{footer}</View>}
+                  {footer && <Footer className="px-4 pb-3">{footer}</Footer>}
                 </Surface>
               </View>
             </Rising>

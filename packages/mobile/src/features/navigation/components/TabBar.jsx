@@ -1,12 +1,33 @@
 import { usePathname, useSegments } from 'expo-router';
+import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, TabBarSpace, Text, Touchable } from '../../../components/ui';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { DoubleTapShield, Icon, TabBarSpace, Text, Touchable } from '../../../components/ui';
 import { useColors, useIsWide } from '../../../theme';
 import { placeAt, TAB_PLACES, wayToTabs } from '../places';
 
 const BAR_HEIGHT = 66;
+
+/** What scrolls under the bar fades out, so that no scraps of text show around it. */
+function Fade({ height }) {
+  const { page } = useColors();
+  const id = useId();
+  return (
+    <View aria-hidden style={{ height }} className="pointer-events-none absolute bottom-0 w-full">
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={page} stopOpacity={0} />
+            <Stop offset="0.6" stopColor={page} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${id})`} />
+      </Svg>
+    </View>
+  );
+}
 
 function TabBar({ bottom }) {
   const { t } = useTranslation();
@@ -34,12 +55,19 @@ function TabBar({ bottom }) {
               className={`min-w-11 shrink grow items-center justify-center gap-0.5 rounded-full ${isCurrent ? 'bg-accent px-1.5 phone:px-0' : 'bg-card'}`}
             >
               <Icon icon={place.icon} tone={tone} size={21} />
-              <Text variant="tab" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
+              <Text
+                variant="tab"
+                tone={tone}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.1}
+              >
                 {t(`places.${place.name}`)}
               </Text>
             </Touchable>
           );
         })}
+        <DoubleTapShield />
       </View>
     </View>
   );
@@ -52,6 +80,7 @@ export function UnderTabBar({ children }) {
   return (
     <View className="flex-1">
       <TabBarSpace value={isWide ? 0 : bottom + BAR_HEIGHT}>{children}</TabBarSpace>
+      {!isWide && <Fade height={bottom + BAR_HEIGHT + 12} />}
       {!isWide && <TabBar bottom={bottom} />}
     </View>
   );
