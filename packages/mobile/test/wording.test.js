@@ -62,6 +62,6 @@ describe('Home', () => {
 
   test('counts what waits for an admin', () => {
     const home = { waiting: { documents: 3, transfers: 0, tickets: 1 } };
-    expect(adminLine(t, { home })).toBe('Waiting: 3 proofs · 1 ticket');
+    expect(adminLine(t, { home })).toBe('Waiting: 3\u00A0proofs · 1\u00A0ticket');
   });
 });

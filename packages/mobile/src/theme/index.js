@@ -16,5 +16,8 @@ export const PRINT_COLORS = colors.light;
 /** The tokens as values, for a prop that takes no class. */
 export const useColors = () => (useColorScheme() === 'dark' ? colors.dark : colors.light);
 
-/** Whether there is room for a sidebar and tables. */
-export const useIsWide = () => useWindowDimensions().width >= WIDE_FROM;
+/** Whether there is room for a sidebar and tables, at the device's text size. */
+export function useIsWide() {
+  const { width, fontScale } = useWindowDimensions();
+  return width / Math.max(fontScale, 1) >= WIDE_FROM;
+}

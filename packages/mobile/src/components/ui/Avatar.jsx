@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsCramped } from '../use-cramped';
 import { Text } from './Text';
 
 function initials(name) {
@@ -6,7 +7,9 @@ function initials(name) {
   return [letters.shift(), letters.pop()].join('').toUpperCase();
 }
 
+/** Decoration, which gives way to the words where they need its room. */
 export function Avatar({ name, large }) {
+  if (useIsCramped()) return null;
   const size = large ? 'h-16 w-16' : 'h-11 w-11';
   return (
     <View aria-hidden className={`items-center justify-center rounded-full bg-accent-soft ${size}`}>

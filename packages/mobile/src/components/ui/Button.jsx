@@ -3,6 +3,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useColors } from '../../theme';
+import { useHasLargeText } from '../use-cramped';
 import { Icon } from './Icon';
 import { useSurface } from './surface';
 import { Text } from './Text';
@@ -36,7 +37,7 @@ function Pill({ variant, icon, iconSize, busy, disabled, onPress, className, chi
       onPress={isBusy ? undefined : press}
       disabled={Boolean(disabled)}
       aria-busy={isBusy}
-      className={`flex-row items-center justify-center gap-2 rounded-full ${fill} ${disabled ? 'opacity-40' : ''} ${className}`}
+      className={`flex-row items-center justify-center gap-2 rounded-sheet ${fill} ${disabled ? 'opacity-40' : ''} ${className}`}
       {...props}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[tone]} />}
@@ -50,13 +51,14 @@ function Pill({ variant, icon, iconSize, busy, disabled, onPress, className, chi
  * `variant`: accent (one a screen), soft, plain, danger or quiet. Takes `href` or `onPress`, and
  * is busy for as long as a promise from `onPress` is open.
  */
-export function Button({ label, variant = 'accent', small, className = '', ...props }) {
+export function Button({ label, variant = 'accent', icon, small, className = '', ...props }) {
   const size = small ? 'min-h-11 px-4 py-2' : 'min-h-13 px-5 py-2';
   return (
     <Pill
       variant={variant}
+      icon={!useHasLargeText() && icon}
       iconSize={small ? 17 : 20}
-      className={`${size} ${className}`}
+      className={`max-w-full ${size} ${className}`}
       {...props}
     >
       {(tone) => (

@@ -1,18 +1,21 @@
 import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useIsWide } from '../../theme';
+import { useHasLargeText } from '../use-cramped';
 import { useSurface } from './surface';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /**
  * One choice among `options` of `{ value, label, count? }`. `label` names the group.
- * They wrap, or with `scroll` keep to one line that runs to a phone's edges.
+ * They wrap, or with `scroll` keep to one line that runs to a phone's edges. `even` sets short labels
+ * in columns of one width.
  */
-export function Chips({ label, options, value, onChange, scroll }) {
+export function Chips({ label, options, value, onChange, scroll, even }) {
   const isWide = useIsWide();
   const restingFill = useSurface() === 'page' ? 'bg-card' : 'bg-sunken';
-  const wraps = !scroll || isWide;
+  const wraps = useHasLargeText() || isWide || !scroll;
+  const width = even ? 'grow basis-1/5 phone:basis-[14%]' : 'px-3.5';
 
   const scroller = useRef(null);
 
@@ -35,7 +38,7 @@ export function Chips({ label, options, value, onChange, scroll }) {
             aria-checked={chosen}
             onLayout={(event) => chosen && reveal(event)}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 min-w-11 items-center justify-center rounded-full px-3.5 ${chosen ? 'bg-ink' : restingFill}`}
+            className={`min-h-11 min-w-11 max-w-full items-center justify-center rounded-sheet ${width} ${chosen ? 'bg-ink' : restingFill}`}
           >
             <Text variant="strong" tone={chosen ? 'page' : 'ink'}>
               {option.count == null ? option.label : `${option.label} · ${option.count}`}

@@ -23,6 +23,7 @@ export function Input({ capitals, invalid, className = '', ...props }) {
   return (
     <TextInput
       aria-invalid={invalid}
+      maxFontSizeMultiplier={1.7}
       placeholderTextColor={colors.muted}
       textAlignVertical={props.multiline ? 'top' : 'center'}
       className={`min-h-12 rounded-field border bg-card px-4 py-2.5 text-ink ${invalid ? 'border-problem' : 'border-edge'} ${type} ${className}`}

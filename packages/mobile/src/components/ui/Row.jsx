@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { copyText } from '../../lib/share';
 import { useColors } from '../../theme';
+import { useHasLargeText, useIsCramped } from '../use-cramped';
 import { IconButton } from './Button';
 import { Icon, IconCircle } from './Icon';
 import { Text } from './Text';
@@ -14,6 +15,7 @@ import { usePress } from './use-press';
  * A line of a card. From the left: `icon` (tinted by `tone`) or `leading`; `caption`, `title`,
  * `detail` and children, one under another; `value`; `mark`; `trailing`. With `href` or `onPress`
  * it can be pressed, and its mark is a chevron. `trailing` lies outside that, so it can be a button.
+ * A cramped row has no `icon`, and with large text all but the mark stand one under another.
  */
 export function Row({
   icon,
@@ -31,24 +33,29 @@ export function Row({
   ...props
 }) {
   const colors = useColors();
+  const isCramped = useIsCramped();
+  const isLarge = useHasLargeText();
   const [press, working] = usePress(onPress);
   const [Box, action] = href || onPress ? [Touchable, { href, onPress: press }] : [View];
 
   return (
-    <View className="flex-row items-center">
+    <View className={isLarge ? '' : 'flex-row items-center'}>
       <Box
-        className="min-h-13 flex-1 flex-row items-center gap-3 rounded-card px-4 py-3"
+        className={`min-h-13 flex-row items-center rounded-card px-4 py-3 ${isLarge ? 'gap-1' : 'flex-1 gap-3'}`}
         {...action}
         {...props}
       >
-        {icon ? <IconCircle icon={icon} tone={tone} /> : leading}
+        {icon && !isCramped && <IconCircle icon={icon} tone={tone} />}
+        {!isLarge && leading}
         <View className="flex-1">
+          {isLarge && leading ? <View className="pb-1">{leading}</View> : null}
           {caption ? <Text variant="detail">{caption}</Text> : null}
           {title ? <Text variant="row">{title}</Text> : null}
           {detail ? <Text variant="detail">{detail}</Text> : null}
+          {isCramped && value != null && <Text variant="detail">{value}</Text>}
           {children ? <View className="gap-1.5 pt-1">{children}</View> : null}
         </View>
-        {value != null && (
+        {!isCramped && value != null && (
           <Text variant="detail" className="max-w-[40%] text-right">
             {value}
           </Text>
@@ -56,7 +63,13 @@ export function Row({
         {working && <ActivityIndicator aria-hidden color={colors.muted} />}
         {!working && mark && <Icon icon={mark} />}
       </Box>
-      {trailing ? <View className="-ml-1 flex-row items-center gap-2 pr-4">{trailing}</View> : null}
+      {trailing ? (
+        <View
+          className={`flex-row items-center gap-2 pr-4 ${isLarge ? 'flex-wrap pb-3 pl-4' : '-ml-1'}`}
+        >
+          {trailing}
+        </View>
+      ) : null}
     </View>
   );
 }

@@ -42,7 +42,7 @@ export function ScreenHeader({ label, title, back, actions }) {
       {back && <BackButton back={back} />}
       <View className="flex-1">
         {label ? (
-          <Text variant="label" numberOfLines={1}>
+          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {label}
           </Text>
         ) : null}

@@ -3,8 +3,9 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useHasLargeText } from '../use-cramped';
 import { IconButton } from './Button';
-import { Input } from './Field';
+import { FieldFrame, Input } from './Field';
 import { Icon } from './Icon';
 
 const TYPING_PAUSE_MS = 200;
@@ -13,6 +14,8 @@ const TYPING_PAUSE_MS = 200;
 export function SearchBox({ label, defaultValue = '', onSearch, onSubmit, ...props }) {
   const { t } = useTranslation();
   const [text, setText] = useState(defaultValue);
+  // Large text would be cut short inside the box.
+  const isLabelAbove = useHasLargeText();
   const timer = useRef(null);
   useEffect(() => () => clearTimeout(timer.current), []);
 
@@ -23,28 +26,30 @@ export function SearchBox({ label, defaultValue = '', onSearch, onSubmit, ...pro
   }
 
   return (
-    <View className="w-full max-w-page justify-center">
-      <Input
-        role="searchbox"
-        aria-label={label}
-        placeholder={label}
-        enterKeyHint="search"
-        autoCorrect={false}
-        maxLength={120}
-        value={text}
-        onChangeText={change}
-        onSubmitEditing={() => onSubmit?.(text.trim())}
-        className="pl-11 pr-11"
-        {...props}
-      />
-      <View className="pointer-events-none absolute left-4">
-        <Icon icon={Search} tone="muted" size={18} />
-      </View>
-      {text !== '' && (
-        <View className="absolute right-0.5">
-          <IconButton variant="bare" icon={X} label={t('clear')} onPress={() => change('')} />
+    <FieldFrame label={isLabelAbove && label} className="w-full max-w-page">
+      <View className="justify-center">
+        <Input
+          role="searchbox"
+          aria-label={label}
+          placeholder={isLabelAbove ? undefined : label}
+          enterKeyHint="search"
+          autoCorrect={false}
+          maxLength={120}
+          value={text}
+          onChangeText={change}
+          onSubmitEditing={() => onSubmit?.(text.trim())}
+          className={text ? 'pl-11 pr-11' : 'pl-11 pr-2'}
+          {...props}
+        />
+        <View className="pointer-events-none absolute left-4">
+          <Icon icon={Search} tone="muted" size={18} />
         </View>
-      )}
-    </View>
+        {text !== '' && (
+          <View className="absolute right-0.5">
+            <IconButton variant="bare" icon={X} label={t('clear')} onPress={() => change('')} />
+          </View>
+        )}
+      </View>
+    </FieldFrame>
   );
 }

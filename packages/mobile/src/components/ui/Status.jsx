@@ -3,6 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
+import { useHasLargeText } from '../use-cramped';
 import { FILLS, Icon } from './Icon';
 import { Surface } from './surface';
 import { Text } from './Text';
@@ -29,16 +30,17 @@ export function StatusPill({ tone = 'neutral', icon = ICONS[tone], label }) {
 /** A banner in the same tones. Its children are the next step. `large` is for a screen's answer. */
 export function Notice({ tone = 'accent', icon = ICONS[tone], title, text, large, children }) {
   const [fill, ink] = FILLS[tone];
+  const isLarge = useHasLargeText();
   return (
     <View role="status" className={`gap-3 rounded-card p-4 ${fill}`}>
       <Surface value="page">
-        <View className="flex-row gap-3">
+        <View className={isLarge ? 'gap-1' : 'flex-row gap-3'}>
           {icon && (
             <View className="pt-px">
               <Icon icon={icon} tone={ink} size={large ? 26 : 20} />
             </View>
           )}
-          <View className="flex-1 gap-0.5">
+          <View className="shrink gap-0.5">
             {title ? (
               <Text variant={large ? 'heading' : 'row'} tone={ink}>
                 {title}

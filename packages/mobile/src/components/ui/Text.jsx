@@ -4,9 +4,9 @@ import { useTone } from './surface';
 const VARIANTS = {
   headline:
     'font-bold text-[27px] leading-[33px] tracking-[-1px] phone:text-[32px] phone:leading-[38px]',
-  lead: 'font-light text-[27px] leading-[33px] tracking-[-1px] phone:text-[32px] phone:leading-[38px]',
+  lead: 'font-light text-[27px] leading-[33px] tracking-[-1px] phone:text-[32px] phone:leading-[38px] web:text-balance',
   title: 'font-bold text-[27px] leading-[33px] tracking-[-0.8px]',
-  heading: 'font-bold text-[21px] leading-[27px] tracking-[-0.4px]',
+  heading: 'font-bold text-[21px] leading-[27px] tracking-[-0.4px] web:text-balance',
   row: 'font-bold text-[17px] leading-[23px] tracking-[-0.2px]',
   body: 'font-medium text-[16px] leading-[23px]',
   button: 'font-bold text-[16px] leading-[21px]',
@@ -34,15 +34,30 @@ const TONES = {
 
 const USUAL_TONE = { detail: 'muted', label: 'accent' };
 
-// Type that is already large, or has a fixed place, grows less with the device's text size.
-const MAX_SCALE = { headline: 1.3, lead: 1.3, title: 1.4, code: 1.2, plate: 1.5, tab: 1.2 };
+// Type that is already large or bold, or has a fixed place, grows less with the device's text size.
+const MAX_SCALE = {
+  headline: 1.3,
+  lead: 1.3,
+  title: 1.4,
+  heading: 1.5,
+  row: 1.7,
+  body: 2,
+  button: 1.7,
+  detail: 2,
+  strong: 1.8,
+  label: 1.6,
+  tab: 1.2,
+  code: 1.2,
+  plate: 1.5,
+};
 
 export function Text({ variant = 'body', tone, className = '', ...props }) {
   const color = TONES[useTone(tone ?? USUAL_TONE[variant] ?? 'ink')];
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_SCALE[variant]}
-      className={`${VARIANTS[variant]} ${color} ${className}`}
+      // As on a phone, a word that is too long breaks, and pushes nothing off the screen.
+      className={`web:min-w-0 ${VARIANTS[variant]} ${color} ${className}`}
       {...props}
     />
   );

@@ -80,7 +80,10 @@ export function cardLines(t, membership) {
 }
 
 export function adminLine(t, { home }) {
-  const work = waitingWork(home).map(([kind, count]) => t(`waiting.${kind}`, { count }));
+  // A number stays on the line of what it counts.
+  const work = waitingWork(home).map(([kind, count]) =>
+    t(`waiting.${kind}`, { count }).replace(/(\d) /, '$1\u00A0'),
+  );
   return work.length > 0
     ? t('card.waiting', { work: joinFacts(...work) })
     : t('card.nothingWaiting');

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, Section, StatusPill } from '../../../components/ui';
+import { Button, Card, Section, Text } from '../../../components/ui';
 import { formatDay, joinFacts } from '../../../lib/format';
 
 const AT_FIRST = 24;
@@ -15,18 +15,16 @@ export function CountedFlats({ units }) {
   return (
     <Section label={joinFacts(t('collective.counted'), units.length)}>
       <Card className="gap-2">
-        <View className="flex-row flex-wrap gap-2">
-          {units.slice(0, shown).map(({ unitLabel, name, validTo }, index) => (
-            <StatusPill
-              key={index}
-              tone={validTo ? 'good' : 'neutral'}
-              label={joinFacts(
-                unitLabel ?? name ?? t('collective.noFlat'),
-                validTo && t('collective.until', { day: formatDay(validTo) }),
-              )}
-            />
-          ))}
-        </View>
+        {units.slice(0, shown).map(({ unitLabel, name, validTo }, index) => (
+          <View key={index} className="flex-row flex-wrap justify-between gap-x-3">
+            <Text variant="strong">{unitLabel ?? name ?? t('collective.noFlat')}</Text>
+            {validTo && (
+              <Text variant="detail" tone="good">
+                {t('collective.until', { day: formatDay(validTo) })}
+              </Text>
+            )}
+          </View>
+        ))}
         {units.length > shown && (
           <Button
             small

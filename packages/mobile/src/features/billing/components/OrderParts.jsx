@@ -69,7 +69,13 @@ export function MonthsChoice({ value, onChange }) {
   const { t } = useTranslation('billing');
   return (
     <Section label={t('pay.months')}>
-      <Chips label={t('pay.months')} options={MONTH_OPTIONS} value={value} onChange={onChange} />
+      <Chips
+        even
+        label={t('pay.months')}
+        options={MONTH_OPTIONS}
+        value={value}
+        onChange={onChange}
+      />
     </Section>
   );
 }

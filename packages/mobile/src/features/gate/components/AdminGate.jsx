@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { QueryView, Screen } from '../../../components/ui';
+import { hasAnswer, QueryView, Screen } from '../../../components/ui';
 import { useMembership } from '../../../contexts/Membership';
 import { useGateOverview } from '../api';
 import { GateLists } from './GateLists';
@@ -10,7 +10,13 @@ export function AdminGate() {
   const overview = useGateOverview(association.id);
 
   return (
-    <Screen wide back="/admin" scroll={false} label={t('places.admin')} title={t('places.gate')}>
+    <Screen
+      wide
+      back="/admin"
+      scroll={!hasAnswer(overview)}
+      label={t('places.admin')}
+      title={t('places.gate')}
+    >
       <QueryView query={overview}>
         {(gate) => <GateLists key={gate.manual} associationId={association.id} gate={gate} />}
       </QueryView>

@@ -18,6 +18,7 @@ import {
   Text,
   Touchable,
 } from '../../../components/ui';
+import { useHasLargeText } from '../../../components/use-cramped';
 import { useMembership } from '../../../contexts/Membership';
 import { joinFacts } from '../../../lib/format';
 
@@ -78,15 +79,16 @@ export function AssociationPicker({ compact }) {
   const { membership, association, view } = useMembership();
   const [open, setOpen] = useState(false);
   const role = standing(t, membership, view);
+  const hasIcon = !useHasLargeText() && !compact;
 
   return (
     <>
       <Touchable
         aria-label={t('picker.open', { name: association.name, role })}
         onPress={() => setOpen(true)}
-        className={`flex-row items-center gap-3 rounded-[32px] pr-4 ${compact ? 'bg-sunken py-2 pl-4' : 'bg-card py-2.5 pl-2.5'}`}
+        className={`flex-row items-center gap-3 rounded-[32px] pr-4 ${compact ? 'bg-sunken py-2' : 'bg-card py-2.5'} ${hasIcon ? 'pl-2.5' : 'pl-4'}`}
       >
-        {!compact && <IconCircle icon={Building} tone="accent" />}
+        {hasIcon && <IconCircle icon={Building} tone="accent" />}
         <View className="flex-1">
           <Text variant={compact ? 'strong' : 'row'} numberOfLines={2}>
             {association.name}

@@ -8,7 +8,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  ButtonRow,
   Chips,
   EmptyState,
   IconButton,
@@ -29,7 +28,7 @@ const setFilter = (filter) => router.setParams({ filter });
 
 const renderRow = (member) => <DirectoryRow member={member} />;
 
-const WordedAction = (props) => <Button small variant="plain" className="grow" {...props} />;
+const WordedAction = (props) => <Button small variant="plain" {...props} />;
 
 function Nobody({ filter, search }) {
   const { t } = useTranslation('members');
@@ -63,7 +62,7 @@ export function MemberDirectory() {
   const query = useMemberDirectory(association.id, { filter, q: search });
   const columns = useMemberColumns();
   const isCramped = useIsCramped();
-  const Action = useIsWide() || isCramped ? WordedAction : IconButton;
+  const Action = useIsWide() ? WordedAction : IconButton;
 
   const filters = [
     { value: undefined, label: t('all'), count: counts?.all },
@@ -75,10 +74,11 @@ export function MemberDirectory() {
   ];
   const exportAll = () =>
     shareMemberSheet(association.id, `${t('places.members')} ${association.name}`);
+  const entering = { icon: UserPlus, label: t('enter.action'), onPress: () => setEntering(true) };
   const actions = (
     <>
       <Action icon={Download} label={t('export')} onPress={exportAll} />
-      <Action icon={UserPlus} label={t('enter.action')} onPress={() => setEntering(true)} />
+      {!isCramped && <Action {...entering} />}
     </>
   );
 
@@ -89,7 +89,7 @@ export function MemberDirectory() {
       scroll={false}
       label={t('places.admin')}
       title={t('places.members')}
-      actions={!isCramped && actions}
+      actions={actions}
     >
       <PagedList
         query={query}
@@ -98,7 +98,7 @@ export function MemberDirectory() {
         rowHref={memberHref}
         header={
           <>
-            {isCramped && <ButtonRow>{actions}</ButtonRow>}
+            {isCramped && <WordedAction {...entering} />}
             <SearchBox label={t('search')} onSearch={setSearch} />
             <Chips
               scroll

@@ -1,7 +1,6 @@
 import { spacePhone } from '@ograda/shared/accounts';
 import { useTranslation } from 'react-i18next';
 import { Avatar, CallButton, Row, RowGroup } from '../../../components/ui';
-import { useIsCramped } from '../../../components/use-cramped';
 import { formatDaysAgo, joinFacts } from '../../../lib/format';
 import { isLiveMember, memberKind, memberName, standingPills } from '../standing';
 import { FlatRow } from './FlatRow';
@@ -12,14 +11,13 @@ export function MemberFacts({ member }) {
   const { t } = useTranslation('members');
   const { user, lastActiveAt, flatmates } = member;
   const name = memberName(t, member);
-  const isCramped = useIsCramped();
   const isLive = isLiveMember(member);
   const lastSeen = lastActiveAt && t('lastSeen', { when: formatDaysAgo(lastActiveAt) });
 
   return (
     <RowGroup>
       <Row
-        leading={!isCramped && <Avatar name={name} />}
+        leading={<Avatar name={name} />}
         title={user.phone ? spacePhone(user.phone) : t('noPhone')}
         detail={isLive && joinFacts(memberKind(t, member), lastSeen)}
         trailing={user.phone && <CallButton phone={user.phone} name={name} />}

@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, CallButton, Row, StatusPill } from '../../../components/ui';
-import { useIsCramped } from '../../../components/use-cramped';
 import { joinFacts } from '../../../lib/format';
 import { memberKind, memberName, standingPills } from '../standing';
 
@@ -20,12 +19,11 @@ export function StandingPills({ pills }) {
 
 export const DirectoryRow = memo(function DirectoryRow({ member }) {
   const { t } = useTranslation('members');
-  const isCramped = useIsCramped();
   const name = memberName(t, member);
   return (
     <Row
       href={memberHref(member)}
-      leading={!isCramped && <Avatar name={name} />}
+      leading={<Avatar name={name} />}
       title={name}
       detail={joinFacts(member.unitLabel, memberKind(t, member))}
       trailing={member.user.phone && <CallButton phone={member.user.phone} name={name} />}

@@ -1,5 +1,5 @@
-import Ban from 'lucide-react-native/icons/ban';
 import Fence from 'lucide-react-native/icons/fence';
+import TrafficCone from 'lucide-react-native/icons/traffic-cone';
 import { useTranslation } from 'react-i18next';
 import { Row, RowGroup, Section } from '../../../components/ui';
 
@@ -17,7 +17,7 @@ export function ParkingHelp({ call }) {
           />
         )}
         <Row
-          icon={Ban}
+          icon={TrafficCone}
           title={t('help.blocked')}
           detail={t('help.blockedDetail')}
           href="/move-requests"

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   EmptyState,
+  hasAnswer,
   PagedList,
   QueryView,
   RowGroup,
@@ -52,7 +53,7 @@ export function Guests() {
   const ended = usePasses({ filter: 'ended' });
 
   return (
-    <Screen scroll={false} label={association.name} title={t('places.guests')}>
+    <Screen scroll={!hasAnswer(open)} label={association.name} title={t('places.guests')}>
       <QueryView query={open}>
         {({ items }) => (
           <PagedList

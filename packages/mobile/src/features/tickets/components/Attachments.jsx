@@ -71,7 +71,7 @@ export function Attachments({ photos, place, onRemove }) {
 
   if (photos.length === 0 && !hasPlace) return null;
   return (
-    <View className="flex-row flex-wrap gap-2.5">
+    <View className="flex-row flex-wrap gap-2">
       {labelled.map((photo, index) => (
         <PhotoTile
           key={photo.path ?? photo.uri}

@@ -1,8 +1,7 @@
 import { newMessageSchema } from '@ograda/shared/tickets';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, QueryView, Screen } from '../../../components/ui';
-import { hasAnswer } from '../../../components/ui/States';
+import { Button, hasAnswer, Notice, QueryView, Screen } from '../../../components/ui';
 import { useMembership } from '../../../contexts/Membership';
 import { formatDay, joinFacts } from '../../../lib/format';
 import { useSchemaForm } from '../../../lib/writes';
