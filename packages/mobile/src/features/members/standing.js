@@ -23,8 +23,15 @@ const REASON_PILLS = {
   plate_not_recognised: (t) => ({ tone: 'problem', label: t('pill.plate') }),
 };
 
-export const reasonPills = (t, member) =>
-  member.contactReasons.map((reason) => REASON_PILLS[reason](t, member));
+const reasonPills = (t, member, pills = REASON_PILLS) =>
+  member.contactReasons.map((reason) => pills[reason](t, member));
+
+/** For beside `subscriptionPill`, which already gives the day. */
+export const briefReasonPills = (t, member) =>
+  reasonPills(t, member, {
+    ...REASON_PILLS,
+    subscription_expired: () => ({ tone: 'problem', label: t('filter.expired') }),
+  });
 
 /** Whether the member is let in, and paid for. A hired administrator has nothing to pay. */
 export function subscriptionPill(t, member) {

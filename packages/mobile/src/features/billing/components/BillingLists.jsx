@@ -31,6 +31,13 @@ const amountColumn = (t) => ({
   ),
 });
 
+const renderDated = (fact, day) => (
+  <View>
+    <Text>{fact}</Text>
+    <Text variant="detail">{day}</Text>
+  </View>
+);
+
 const renderConfirm = (t, payment) => (
   <ConfirmTransferButton
     small
@@ -65,9 +72,12 @@ export const transferListProps = (t) => ({
       render: (payment) => <Touchable href={hrefOf(payment)}>{renderPayer(t, payment)}</Touchable>,
     },
     amountColumn(t),
-    { label: t('payment.reference'), flex: 1.3, render: ({ reference }) => reference },
-    { label: t('admin.date'), render: ({ createdAt }) => formatDaysAgo(createdAt) },
-    { label: t('admin.arrived'), flex: 1.3, render: (payment) => renderConfirm(t, payment) },
+    {
+      label: t('payment.reference'),
+      flex: 1.5,
+      render: ({ reference, createdAt }) => renderDated(reference, formatDaysAgo(createdAt)),
+    },
+    { label: t('admin.arrived'), flex: 1.6, render: (payment) => renderConfirm(t, payment) },
   ],
 });
 
@@ -78,14 +88,15 @@ export const historyListProps = (t) => ({
   columns: [
     { label: t('payment.payer'), flex: 2, render: (payment) => renderPayer(t, payment) },
     amountColumn(t),
-    { label: t('payment.method'), flex: 1.3, render: ({ method }) => t(`methods.${method}`) },
     {
-      label: t('admin.date'),
-      render: ({ settledAt, createdAt }) => formatDay(settledAt ?? createdAt),
+      label: t('payment.method'),
+      flex: 1.3,
+      render: ({ method, settledAt, createdAt }) =>
+        renderDated(t(`methods.${method}`), formatDay(settledAt ?? createdAt)),
     },
     {
       label: t('admin.status'),
-      flex: 1.3,
+      flex: 1.5,
       render: (payment) => <PaymentStatus payment={payment} />,
     },
   ],

@@ -55,7 +55,7 @@ export function GateLists({ associationId, gate }) {
         />
       }
       columns={[
-        { label: t('plate'), flex: 2, render: plate },
+        { label: t('plate'), flex: 2.5, render: plate },
         { label: t('columns.reason'), flex: 3, render: reason },
         { label: t('columns.step'), flex: 3, render: step },
       ]}

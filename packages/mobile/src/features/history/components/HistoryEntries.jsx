@@ -12,7 +12,6 @@ import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { Button, QueryView, Row, RowGroup, Section, Skeleton } from '../../../components/ui';
-import { useIsCramped } from '../../../components/use-cramped';
 import { capitalise, formatMoment, joinFacts } from '../../../lib/format';
 import { useMembershipHistory } from '../api';
 
@@ -31,22 +30,25 @@ const ICONS = {
   ticket: MessageCircle,
 };
 
+export const iconOfEntry = ({ action }) => ICONS[action.split('_')[0]] ?? User;
+
+export const hrefOfEntry = ({ membershipId }) => membershipId && `/admin/members/${membershipId}`;
+
 /** What was done, when and by whom. With `namesMember` it also says to whom, and leads to them. */
 export function HistoryEntryRow({ entry, namesMember }) {
   const { t } = useTranslation('history');
-  const isCramped = useIsCramped();
-  const { action, text, actorId, actorName, membershipId, memberName, createdAt } = entry;
+  const { text, actorId, actorName, membershipId, memberName, createdAt } = entry;
   const actor = actorId ? t('by', { name: actorName ?? t('members:nameless') }) : t('automatic');
   const member = namesMember &&
     membershipId && {
       caption: memberName ?? t('members:nameless'),
-      href: `/admin/members/${membershipId}`,
+      href: hrefOfEntry(entry),
     };
   const isOwnDoing = member && actorId === entry.memberUserId;
 
   return (
     <Row
-      icon={!isCramped && (ICONS[action.split('_')[0]] ?? User)}
+      icon={iconOfEntry(entry)}
       title={text}
       detail={joinFacts(capitalise(formatMoment(createdAt)), !isOwnDoing && actor)}
       {...member}

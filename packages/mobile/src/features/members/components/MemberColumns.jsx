@@ -2,23 +2,34 @@ import { spacePhone } from '@ograda/shared/accounts';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Plate, Text } from '../../../components/ui';
+import { Avatar, CallButton, Plate, Text } from '../../../components/ui';
 import { useIsCramped } from '../../../components/use-cramped';
 import { joinFacts } from '../../../lib/format';
-import { memberKind, memberName, reasonPills, standingPills, subscriptionPill } from '../standing';
+import {
+  briefReasonPills,
+  memberKind,
+  memberName,
+  standingPills,
+  subscriptionPill,
+} from '../standing';
 import { StandingPills } from './MemberRows';
 
 const ROOM_FOR_ALL_COLUMNS = 1200;
 
-const personColumn = (t, factOf) => ({
+// A number stays on one line.
+const phoneOf = ({ user }) => user.phone && spacePhone(user.phone).replaceAll(' ', '\u00A0');
+
+const personColumn = (t) => ({
   label: t('column.member'),
-  flex: 2.5,
+  flex: 3,
   render: (member) => (
     <View className="flex-row items-center gap-3">
       <Avatar name={memberName(t, member)} />
       <View className="flex-1">
         <Text variant="row">{memberName(t, member)}</Text>
-        <Text variant="detail">{joinFacts(factOf(member), memberKind(t, member))}</Text>
+        <Text variant="detail">
+          {joinFacts(member.unitLabel, phoneOf(member), memberKind(t, member))}
+        </Text>
       </View>
     </View>
   ),
@@ -26,31 +37,36 @@ const personColumn = (t, factOf) => ({
 
 const platesColumn = (t) => ({
   label: t('column.plates'),
-  flex: 1.4,
+  flex: 1.65,
   render: ({ plateNumbers }) =>
     plateNumbers.map((number) => <Plate small key={number} number={number} />),
 });
 
-const pillsColumn = (label, pillsOf) => ({
+const pillsColumn = (label, flex, pillsOf) => ({
   label,
-  flex: 2,
+  flex,
   render: (member) => <StandingPills pills={pillsOf(member)} />,
 });
 
-const flatOf = ({ unitLabel }) => unitLabel;
+const callColumn = (t) => ({
+  label: t('phone'),
+  flex: 1.1,
+  render: (member) => <CallButton phone={member.user.phone} name={memberName(t, member)} />,
+});
 
 const allColumns = (t) => [
-  personColumn(t, ({ user }) => user.phone && spacePhone(user.phone)),
-  { label: t('flat.title'), flex: 1.3, render: flatOf },
+  personColumn(t),
   platesColumn(t),
-  pillsColumn(t('column.subscription'), (member) => [subscriptionPill(t, member)]),
-  pillsColumn(t('column.why'), (member) => reasonPills(t, member)),
+  pillsColumn(t('column.subscription'), 2.55, (member) => [subscriptionPill(t, member)]),
+  pillsColumn(t('column.why'), 2.1, (member) => briefReasonPills(t, member)),
+  callColumn(t),
 ];
 
 const fewColumns = (t) => [
-  personColumn(t, flatOf),
+  personColumn(t),
   platesColumn(t),
-  pillsColumn(t('column.status'), (member) => standingPills(t, member)),
+  pillsColumn(t('column.status'), 2.4, (member) => standingPills(t, member)),
+  callColumn(t),
 ];
 
 export function useMemberColumns() {

@@ -56,7 +56,6 @@ export function CreditRow({ credit, onPress }) {
 }
 
 export const creditColumns = (t) => [
-  { label: t('columns.date'), flex: 3, render: ({ date }) => formatDay(date) },
   {
     label: t('columns.payer'),
     flex: 4,
@@ -79,7 +78,12 @@ export const creditColumns = (t) => [
   {
     label: t('columns.amount'),
     flex: 3,
-    render: ({ amountRon }) => <Text variant="row">{formatRon(amountRon)}</Text>,
+    render: ({ amountRon, date }) => (
+      <>
+        <Text variant="row">{formatRon(amountRon)}</Text>
+        <Text variant="detail">{formatDay(date)}</Text>
+      </>
+    ),
   },
   { label: t('columns.match'), flex: 4, render: (credit) => <CreditState credit={credit} /> },
 ];

@@ -18,15 +18,16 @@ const columnsIn = (t) => [
     render: (ticket) => (
       <View className="flex-row items-center gap-3">
         <TicketPicture path={ticket.thumbnailPaths[0]} />
-        <Text variant="row" numberOfLines={2} className="flex-1">
-          {ticket.title}
-        </Text>
+        <View className="flex-1">
+          <Text variant="row">{ticket.title}</Text>
+          <Text variant="detail">{capitalise(formatNearDay(ticket.createdAt))}</Text>
+        </View>
       </View>
     ),
   },
   {
     label: t('admin.from'),
-    flex: 1.8,
+    flex: 1.5,
     render: ({ author }) => (
       <View>
         <Text>{author.name}</Text>
@@ -35,16 +36,11 @@ const columnsIn = (t) => [
     ),
   },
   {
-    label: t('admin.date'),
-    flex: 1.7,
-    render: (ticket) => capitalise(formatNearDay(ticket.createdAt)),
-  },
-  { label: t('admin.status'), flex: 1.4, render: (ticket) => <TicketStatusPill ticket={ticket} /> },
-  {
-    label: t('admin.answer'),
-    flex: 2,
+    label: t('admin.status'),
+    flex: 2.3,
     render: (ticket) => (
       <PillLine>
+        <TicketStatusPill ticket={ticket} />
         <DeadlinePill ticket={ticket} />
         <UnreadPill ticket={ticket} />
       </PillLine>
@@ -104,11 +100,10 @@ export function AllTickets({ initialStatus }) {
   const renderRow = (ticket) => (
     <TicketRow
       ticket={ticket}
-      detail={joinFacts(
-        ticket.author.name,
-        ticket.author.unitLabel,
-        formatNearDay(ticket.createdAt),
-      )}
+      detail={[
+        joinFacts(ticket.author.name, ticket.author.unitLabel),
+        capitalise(formatNearDay(ticket.createdAt)),
+      ].join('\n')}
     >
       <DeadlinePill ticket={ticket} />
     </TicketRow>
