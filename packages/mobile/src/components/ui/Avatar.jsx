@@ -19,3 +19,16 @@ export function Avatar({ name, large }) {
     </View>
   );
 }
+
+/** Someone, in a table. */
+export function PersonCell({ name, detail }) {
+  return (
+    <View className="flex-row items-center gap-3">
+      <Avatar name={name} />
+      <View className="flex-1">
+        <Text variant="row">{name}</Text>
+        <Text variant="detail">{detail}</Text>
+      </View>
+    </View>
+  );
+}

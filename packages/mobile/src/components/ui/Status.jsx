@@ -27,6 +27,10 @@ export function StatusPill({ tone = 'neutral', icon = ICONS[tone], label }) {
   );
 }
 
+export const PillLine = ({ children }) => (
+  <View className="shrink flex-row flex-wrap gap-1.5">{children}</View>
+);
+
 /** A banner in the same tones. Its children are the next step. `large` is for a screen's answer. */
 export function Notice({ tone = 'accent', icon = ICONS[tone], title, text, large, children }) {
   const [fill, ink] = FILLS[tone];

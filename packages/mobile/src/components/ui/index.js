@@ -1,5 +1,5 @@
 export { ApiImage } from './ApiImage';
-export { Avatar } from './Avatar';
+export { Avatar, PersonCell } from './Avatar';
 export { Brand } from './Brand';
 export { Button, ButtonRow, CallButton, IconButton } from './Button';
 export { Card, RowGroup, Section } from './Card';
@@ -17,6 +17,6 @@ export { Screen, TabBarSpace } from './Screen';
 export { SearchBox } from './SearchBox';
 export { Overlays, Sheet } from './Sheet';
 export { EmptyState, ErrorState, hasAnswer, QueryView, Skeleton } from './States';
-export { Notice, StatusPill } from './Status';
+export { Notice, PillLine, StatusPill } from './Status';
 export { Text } from './Text';
 export { Touchable } from './Touchable';

@@ -1,7 +1,7 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { View } from 'react-native';
-import { Avatar, EmptyState, Row, Text, Touchable } from '../../../components/ui';
+import { EmptyState, PersonCell, Row, Text, Touchable } from '../../../components/ui';
 import { formatDay, formatDaysAgo, formatRon, joinFacts } from '../../../lib/format';
 import { nameFlats, namePayer } from '../wording';
 import { ConfirmTransferButton } from './PaymentActions';
@@ -9,16 +9,10 @@ import { PaymentRow, PaymentStatus } from './PaymentRow';
 
 // The two lists of Admin › Billing, as the props of a `PagedList`.
 
-const hrefOf = ({ id }) => `/payments/${id}`;
+const paymentHref = ({ id }) => `/payments/${id}`;
 
 const renderPayer = (t, payment) => (
-  <View className="flex-row items-center gap-3">
-    <Avatar name={namePayer(t, payment)} />
-    <View className="flex-1">
-      <Text variant="row">{namePayer(t, payment)}</Text>
-      <Text variant="detail">{nameFlats(t, payment)}</Text>
-    </View>
-  </View>
+  <PersonCell name={namePayer(t, payment)} detail={nameFlats(t, payment)} />
 );
 
 const amountColumn = (t) => ({
@@ -61,7 +55,7 @@ export const transferListProps = (t) => ({
       caption={joinFacts(namePayer(t, payment), nameFlats(t, payment))}
       title={formatRon(payment.amountRon)}
       detail={joinFacts(payment.reference, formatDaysAgo(payment.createdAt))}
-      href={hrefOf(payment)}
+      href={paymentHref(payment)}
       trailing={renderConfirm(t, payment)}
     />
   ),
@@ -69,7 +63,9 @@ export const transferListProps = (t) => ({
     {
       label: t('payment.payer'),
       flex: 2,
-      render: (payment) => <Touchable href={hrefOf(payment)}>{renderPayer(t, payment)}</Touchable>,
+      render: (payment) => (
+        <Touchable href={paymentHref(payment)}>{renderPayer(t, payment)}</Touchable>
+      ),
     },
     amountColumn(t),
     {
@@ -84,7 +80,7 @@ export const transferListProps = (t) => ({
 export const historyListProps = (t) => ({
   empty: <EmptyState icon={ReceiptText} title={t('noPayments')} text={t('admin.noPaymentsText')} />,
   renderRow: (payment) => <PaymentRow namesPayer payment={payment} />,
-  rowHref: hrefOf,
+  rowHref: paymentHref,
   columns: [
     { label: t('payment.payer'), flex: 2, render: (payment) => renderPayer(t, payment) },
     amountColumn(t),

@@ -1,8 +1,7 @@
 import { spacePhone } from '@ograda/shared/accounts';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Avatar, CallButton, Plate, Text } from '../../../components/ui';
+import { CallButton, PersonCell, Plate } from '../../../components/ui';
 import { useIsCramped } from '../../../components/use-cramped';
 import { joinFacts } from '../../../lib/format';
 import {
@@ -23,15 +22,10 @@ const personColumn = (t) => ({
   label: t('column.member'),
   flex: 3,
   render: (member) => (
-    <View className="flex-row items-center gap-3">
-      <Avatar name={memberName(t, member)} />
-      <View className="flex-1">
-        <Text variant="row">{memberName(t, member)}</Text>
-        <Text variant="detail">
-          {joinFacts(member.unitLabel, phoneOf(member), memberKind(t, member))}
-        </Text>
-      </View>
-    </View>
+    <PersonCell
+      name={memberName(t, member)}
+      detail={joinFacts(member.unitLabel, phoneOf(member), memberKind(t, member))}
+    />
   ),
 });
 

@@ -11,7 +11,7 @@ export function MemberFacts({ member }) {
   const { t } = useTranslation('members');
   const { user, lastActiveAt, flatmates } = member;
   const name = memberName(t, member);
-  const isLive = isLiveMember(member);
+  const stillBelongs = isLiveMember(member);
   const lastSeen = lastActiveAt && t('lastSeen', { when: formatDaysAgo(lastActiveAt) });
 
   return (
@@ -19,13 +19,13 @@ export function MemberFacts({ member }) {
       <Row
         leading={<Avatar name={name} />}
         title={user.phone ? spacePhone(user.phone) : t('noPhone')}
-        detail={isLive && joinFacts(memberKind(t, member), lastSeen)}
+        detail={stillBelongs && joinFacts(memberKind(t, member), lastSeen)}
         trailing={user.phone && <CallButton phone={user.phone} name={name} />}
       >
-        {isLive && <StandingPills pills={standingPills(t, member)} />}
+        {stillBelongs && <StandingPills pills={standingPills(t, member)} />}
       </Row>
-      <FlatRow member={member} isFixed={!isLive} />
-      {isLive &&
+      <FlatRow member={member} isFixed={!stillBelongs} />
+      {stillBelongs &&
         flatmates.map((mate) => (
           <Row
             key={mate.id}

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Avatar, CallButton, Row, StatusPill } from '../../../components/ui';
+import { Avatar, CallButton, PillLine, Row, StatusPill } from '../../../components/ui';
 import { joinFacts } from '../../../lib/format';
 import { memberKind, memberName, standingPills } from '../standing';
 
@@ -9,11 +8,11 @@ export const memberHref = ({ id }) => `/admin/members/${id}`;
 
 export function StandingPills({ pills }) {
   return (
-    <View className="flex-row flex-wrap gap-1.5">
+    <PillLine>
       {pills.filter(Boolean).map((pill) => (
         <StatusPill key={pill.label} {...pill} />
       ))}
-    </View>
+    </PillLine>
   );
 }
 

@@ -60,7 +60,7 @@ function TabBar({ bottom }) {
                 tone={tone}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.1}
+                allowFontScaling={false}
               >
                 {t(`places.${place.name}`)}
               </Text>

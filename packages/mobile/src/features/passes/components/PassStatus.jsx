@@ -4,8 +4,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Ticket from 'lucide-react-native/icons/ticket';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { StatusPill } from '../../../components/ui';
+import { PillLine, StatusPill } from '../../../components/ui';
 import { useSurface } from '../../../components/ui/surface';
 import { GateLabel } from '../../gate/components/GateLabel';
 
@@ -25,9 +24,9 @@ export function PassStatus({ pass }) {
   // In the dark, the soft accent is the dark card's own colour.
   const standOut = useSurface() === 'night' && status === 'active' && { tone: 'brand' };
   return (
-    <View className="flex-row flex-wrap gap-1.5">
+    <PillLine>
       <StatusPill {...LOOKS[status]} {...standOut} label={t(`statuses.${status}`)} />
       {pass.gateState && <GateLabel state={pass.gateState} />}
-    </View>
+    </PillLine>
   );
 }

@@ -4,11 +4,19 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Chips, EmptyState, PagedList, Screen, Text } from '../../../components/ui';
+import {
+  Button,
+  Chips,
+  EmptyState,
+  PagedList,
+  PillLine,
+  Screen,
+  Text,
+} from '../../../components/ui';
 import { useMembership } from '../../../contexts/Membership';
 import { capitalise, formatNearDay, joinFacts } from '../../../lib/format';
 import { useTicketCounts, useTickets } from '../api';
-import { DeadlinePill, PillLine, TicketStatusPill, UnreadPill } from './Pills';
+import { DeadlinePill, TicketStatusPill, UnreadPill } from './Pills';
 import { TicketPicture, TicketRow } from './TicketRow';
 
 const columnsIn = (t) => [

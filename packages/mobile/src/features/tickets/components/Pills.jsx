@@ -5,7 +5,6 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { StatusPill } from '../../../components/ui';
 
 const URGENT_DAYS = 3;
@@ -16,10 +15,6 @@ export const TICKET_LOOKS = {
   resolved: { tone: 'good', icon: Check },
   closed: { tone: 'neutral', icon: Lock },
 };
-
-export const PillLine = ({ children }) => (
-  <View className="shrink flex-row flex-wrap gap-1.5">{children}</View>
-);
 
 export function TicketStatusPill({ ticket: { status } }) {
   const { t } = useTranslation('tickets');

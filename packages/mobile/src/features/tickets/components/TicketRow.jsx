@@ -1,7 +1,7 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { View } from 'react-native';
-import { ApiImage, IconCircle, Row } from '../../../components/ui';
-import { PillLine, TicketStatusPill, UnreadPill } from './Pills';
+import { ApiImage, IconCircle, PillLine, Row } from '../../../components/ui';
+import { TicketStatusPill, UnreadPill } from './Pills';
 
 /** The first photo of a ticket (`path`) or a draft (`uri`), or an icon where there is none. */
 export function TicketPicture({ path, uri }) {

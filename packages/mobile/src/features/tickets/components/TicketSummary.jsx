@@ -1,9 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Button, CallButton, Card, Row, RowGroup, Text } from '../../../components/ui';
+import {
+  Avatar,
+  Button,
+  CallButton,
+  Card,
+  PillLine,
+  Row,
+  RowGroup,
+  Text,
+} from '../../../components/ui';
 import { useMembership } from '../../../contexts/Membership';
 import { Attachments } from './Attachments';
-import { DeadlinePill, PillLine, TicketStatusPill } from './Pills';
+import { DeadlinePill, TicketStatusPill } from './Pills';
 import { TicketStatusSheet } from './TicketStatusSheet';
 
 const LONGEST_HEADING = 45;
