@@ -3,7 +3,7 @@ import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import { startDevServer } from './dev-server.js';
 import { DEV_APP, spawnExpo } from './expo.js';
-import { portFrom } from './ports.js';
+import { portFrom, whenListening } from './ports.js';
 import { exitWithAdvice, SetupError } from './setup-error.js';
 import { signInCodeIn } from './stand-ins/inbox.js';
 
@@ -24,12 +24,15 @@ async function run() {
     { PUBLIC_URL: appUrl, ...process.env, PORT: `${port}`, ...(phone && { HOST: '0.0.0.0' }) },
     { onMail: printSignInCode, onDemoStart: () => console.log('Making the demo data, this once…') },
   );
-  printWelcome({ apiUrl, appUrl, logins: server.logins });
 
   const expoArgs = ['start', phone ? '--lan' : '--localhost', '--port', `${appPort}`];
   // Headless, the Expo CLI shows no QR code for the phone to scan.
   const expoEnv = { EXPO_PUBLIC_API_URL: apiUrl, ...(phone && { EXPO_UNSTABLE_HEADLESS: '0' }) };
   const app = withApp ? spawnExpo(DEV_APP, expoArgs, expoEnv) : null;
+
+  const welcome = () => printWelcome({ apiUrl, appUrl, logins: server.logins });
+  if (app) whenListening(appPort).then(welcome);
+  else welcome();
 
   // In a terminal the Expo CLI reads the keyboard, so Ctrl+C may reach it alone.
   await new Promise((resolve) => {

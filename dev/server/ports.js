@@ -1,5 +1,6 @@
 import { once } from 'node:events';
-import { createServer } from 'node:net';
+import { connect, createServer } from 'node:net';
+import { setTimeout } from 'node:timers/promises';
 import { SetupError } from './setup-error.js';
 
 /** A loopback port that nothing listens on: `wanted`, or any. */
@@ -9,6 +10,15 @@ export async function freePort(wanted = 0) {
   const { port } = probe.address();
   await once(probe.close(), 'close');
   return port;
+}
+
+/** Resolves once something on this computer listens on the port. */
+export async function whenListening(port) {
+  const probe = connect(port, 'localhost');
+  await once(probe, 'connect').then(
+    () => probe.destroy(),
+    () => setTimeout(200, port).then(whenListening),
+  );
 }
 
 /** The port that a setting names, if it is free. */
