@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
+import axe from 'axe-core';
 import { startStack } from './stack.js';
 
 export { expect };
@@ -77,12 +77,20 @@ export function storageOf({ token, associationId, id, email, name, phone, locale
 }
 
 /** Fails on anything that axe finds against WCAG 2.2 AA in what the page now shows. */
-export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-    .analyze();
+export async function expectAccessible(page, { except } = {}) {
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
+  const violations = await page.evaluate(
+    async (options) => (await window.axe.run(options)).violations,
+    {
+      runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
+      resultTypes: ['violations'],
+    },
+  );
   const findings = violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
   );
-  expect(findings, 'accessibility').toEqual([]);
+  expect(
+    findings.filter((finding) => !except?.test(finding)),
+    'accessibility',
+  ).toEqual([]);
 }
