@@ -48,7 +48,6 @@ test('under collective billing a resident has no Pay button, and the admin pays 
   await expect(shown(resident, 'The association pays')).toBeVisible();
   await expect(payLink(resident)).toHaveCount(0);
 
-  await page.goto('/admin/billing');
   await page.getByRole('link', { name: 'Pay for all flats' }).click();
   await choose(page, '2');
   await expect(shown(page, /49\.90.RON × 2 months × 2 flats/)).toBeVisible();

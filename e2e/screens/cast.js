@@ -41,6 +41,12 @@ export async function demoCast(api) {
     inviteCode: (await admin.read(`${association}/invite-code`)).code,
     statement: await api.anonymous.read('/dev/statement.csv'),
   };
+  const email = await api.db.value(
+    `select u.email from payments p
+     join memberships m on m.id = p.membership_id join users u on u.id = m.user_id where p.id = $1`,
+    [things.transfer],
+  );
+  people.payer = await api.signIn({ email, ...PROFILE_AS_IT_IS });
   return { people, things };
 }
 

@@ -67,6 +67,7 @@ const BY_ROLE = {
     account: ['/account'],
     'erase-account': ['/account', tapping('account:erase.title')],
   },
+  payer: { transfer: ['/payments/{transfer}'] },
   dual: {
     picker: ['/', tapping('home:picker.open')],
     'admin-collective': ['/admin/billing/collective'],
@@ -85,6 +86,7 @@ const BY_ROLE = {
     'admin-ticket': ['/tickets/{ticket}'],
     'admin-ticket-status': ['/tickets/{ticket}', tapping('tickets:admin.changeStatus')],
     'admin-billing': ['/admin/billing'],
+    'admin-payments': ['/admin/billing', tapping('billing:admin.history')],
     'admin-transfer': ['/payments/{transfer}'],
     'admin-statement': ['/admin/statement'],
     'admin-gate': ['/admin/gate'],

@@ -57,7 +57,8 @@ export function createGuide(page, things) {
 
   async function tap(key) {
     const name = wordsFor(key, await page.locator('html').getAttribute('lang'));
-    await page.getByRole('button', { name }).first().tap();
+    const control = page.getByRole('button', { name }).or(page.getByRole('radio', { name }));
+    await control.first().tap();
   }
 
   async function show({ path, step }) {

@@ -39,7 +39,8 @@ function BillingLinks({ association: { billingMode, pricePerMonthRon, iban } }) 
         <Row
           icon={FileSpreadsheet}
           tone="accent"
-          title={t('admin.statement')}
+          title={t('statements:title')}
+          detail={t('admin.statement')}
           href="/admin/statement"
         />
         <Row

@@ -29,7 +29,7 @@ const columnsIn = (t) => [
   },
   {
     label: t('column.who'),
-    flex: 1.4,
+    flex: 1.9,
     render: ({ actorId, actorName }) =>
       actorId ? (actorName ?? t('members:nameless')) : capitalise(t('automatic')),
   },

@@ -51,7 +51,7 @@ const callColumn = (t) => ({
 const allColumns = (t) => [
   personColumn(t),
   platesColumn(t),
-  pillsColumn(t('column.subscription'), 2.55, (member) => [subscriptionPill(t, member)]),
+  pillsColumn(t('column.subscription'), 2.7, (member) => [subscriptionPill(t, member)]),
   pillsColumn(t('column.why'), 2.1, (member) => briefReasonPills(t, member)),
   callColumn(t),
 ];

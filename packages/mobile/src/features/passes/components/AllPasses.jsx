@@ -17,7 +17,7 @@ const columnsIn = (t) => [
   { label: t('columns.guest'), flex: 4, render: (pass) => <GuestAndPlate pass={pass} /> },
   {
     label: t('host'),
-    flex: 4.5,
+    flex: 4,
     render: ({ issuer }) => (
       <View>
         <Text>{issuer.name ?? t('formerMember')}</Text>
@@ -27,12 +27,12 @@ const columnsIn = (t) => [
   },
   {
     label: t('columns.hours'),
-    flex: 3,
+    flex: 4,
     render: (pass) => <Text variant="detail">{formatHours(pass)}</Text>,
   },
   {
     label: t('columns.status'),
-    flex: 6,
+    flex: 5.5,
     render: (pass) => (
       <View className="flex-row flex-wrap items-center gap-2">
         <View className="grow basis-40">
