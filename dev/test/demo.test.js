@@ -63,4 +63,8 @@ test('the sample bank statement has a line of each kind to decide on', async () 
     valuesOf('match', credits),
     new Set(['exact', 'amount_differs', 'renewal', 'none']),
   );
+  const newestTransfer = credits.findLast(({ match }) =>
+    ['exact', 'amount_differs'].includes(match),
+  );
+  assert.equal(newestTransfer.match, 'exact');
 });

@@ -10,7 +10,7 @@ const TRANSFERS = `
   order by p.seq limit $2`;
 
 /**
- * A bank statement of today that pays the pending transfers, the last of several with too much.
+ * A bank statement of today that pays the pending transfers, the oldest of several with too much.
  * It also has a month sent under an old reference, and money with no reference at all.
  */
 export async function inventStatement({ db, clock }) {
@@ -26,7 +26,7 @@ export async function inventStatement({ db, clock }) {
 
   return statementOf([
     ...pending.map((transfer, index) => {
-      const excess = index > 0 && index === pending.length - 1 ? 15 : 0;
+      const excess = index === 0 && pending.length > 1 ? 15 : 0;
       return lineFor(transfer, Number(transfer.amountRon) + excess);
     }),
     ...settled.map((transfer) => lineFor(transfer, transfer.pricePerMonthRon)),
