@@ -92,7 +92,7 @@ export const historyListProps = (t) => ({
     },
     {
       label: t('admin.status'),
-      flex: 1.5,
+      flex: 1.75,
       render: (payment) => <PaymentStatus payment={payment} />,
     },
   ],

@@ -24,12 +24,12 @@ const columnsIn = (t) => [
   },
   {
     label: t('members:column.member'),
-    flex: 1.2,
+    flex: 1.45,
     render: ({ membershipId, memberName }) => membershipId && (memberName ?? t('members:nameless')),
   },
   {
     label: t('column.who'),
-    flex: 1.9,
+    flex: 2,
     render: ({ actorId, actorName }) =>
       actorId ? (actorName ?? t('members:nameless')) : capitalise(t('automatic')),
   },
