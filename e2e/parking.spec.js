@@ -49,6 +49,13 @@ test('a plate that the gate rejects says so, needs contact, and fills in a ticke
   );
 });
 
+test('with no phone to call, a gate that stays closed leads to a ticket', async ({ api, open }) => {
+  const admin = await api.newAdmin({ association: { contactPhone: null } });
+  const page = await open(await api.newResident(admin), '/parking');
+  await page.getByRole('link', { name: 'Gate not opening?' }).click();
+  await expect(page.getByRole('heading', { name: 'New ticket' })).toBeVisible();
+});
+
 test('Try again mends a plate, and deleting it asks first and takes it off the gate', async ({
   api,
   open,

@@ -8,14 +8,13 @@ export function ParkingHelp({ call }) {
   return (
     <Section label={t('help.label')}>
       <RowGroup>
-        {call && (
-          <Row
-            icon={Fence}
-            title={t('help.closed')}
-            detail={t('help.closedDetail')}
-            trailing={call}
-          />
-        )}
+        <Row
+          icon={Fence}
+          title={t('help.closed')}
+          {...(call
+            ? { detail: t('help.closedDetail'), trailing: call }
+            : { detail: t('tellAdmin'), href: '/tickets/new' })}
+        />
         <Row
           icon={TrafficCone}
           title={t('help.blocked')}
