@@ -9,6 +9,8 @@ import { press } from './support/locators.js';
 const INVITE_CODE = /^[A-HJKMNP-Z2-9]{6}$/;
 const MM_PER_POINT = 25.4 / 72;
 
+const codeOn = (page) => page.getByRole('main').getByText(INVITE_CODE);
+
 /** Prints the page that the app hands to the browser, and reads the sheet as a camera would. */
 async function printPoster(page, button) {
   await press(page, button);
@@ -57,11 +59,13 @@ test('registering an association makes its admin and an active code', async ({ a
   await page.getByLabel('Stair').fill('b');
   await press(page, 'Register');
 
-  const code = await page.getByText(INVITE_CODE).innerText();
+  await expect(page.getByRole('heading', { name: 'Invite residents' })).toBeVisible();
+  const code = await codeOn(page).innerText();
   await expectAccessible(page);
   expect(await founder.read(`/invite-codes/${code}`)).toMatchObject({ name: 'Grădina Copou' });
   await press(page, 'Back');
   await expect(page.getByRole('button', { name: /Grădina Copou Admin/ })).toBeVisible();
+  await expect(page.getByRole('link', { name: `Invite ${code}` })).toBeVisible();
   expect((await founder.read('/me/memberships')).items).toMatchObject([
     {
       unitLabel: 'Sc. B, ap. 7',
@@ -126,8 +130,10 @@ test('a regenerated code joins, pending, and the old one is not valid', async ({
   const invite = await open(admin, '/admin/invite');
   await press(invite, 'Regenerate');
   await press(invite.getByRole('dialog'), 'Regenerate');
-  await expect(invite.getByText(INVITE_CODE)).not.toHaveText(admin.inviteCode);
-  const code = await invite.getByText(INVITE_CODE).innerText();
+  await expect(codeOn(invite)).not.toHaveText(admin.inviteCode);
+  const code = await codeOn(invite).innerText();
+  await invite.getByRole('link', { name: 'Home' }).click();
+  await expect(invite.getByRole('link', { name: `Invite ${code}` })).toBeVisible();
 
   const newcomer = await api.signIn();
   const page = await open(newcomer, `/join/${admin.inviteCode}`);

@@ -137,3 +137,16 @@ test('a new IBAN reaches every admin, even its author with e-mail turned off', a
   const alarm = mailer.messagesTo(admin.email).find(({ text }) => text.includes(iban));
   assert.match(alarm.text, /even with e-mail notices turned off\.$/);
 });
+
+test('Home has the active invite code, for admins only', async () => {
+  const admin = await newAdmin();
+  const members = [admin, await newResident(admin), await newPending(admin)];
+  const path = `/associations/${admin.associationId}/invite-code`;
+  await admin.post(path);
+
+  const homes = await Promise.all(members.map((member) => member.read('/me/memberships')));
+  assert.deepEqual(
+    homes.map(({ items }) => items[0].home.inviteCode),
+    [(await admin.read(path)).code, null, null],
+  );
+});

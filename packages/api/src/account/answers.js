@@ -20,6 +20,7 @@ export const ownMembershipAnswer = membershipAnswer.extend({
     tickets: homeTicketsAnswer,
     announcement: recent({ title: z.string() }),
     moveRequest: recent({ plate: z.string() }).describe('One that the member has not answered'),
+    inviteCode: z.string().nullable().describe('For admins'),
     waiting: waitingAnswer.nullable().describe('For admins'),
   }),
 });

@@ -25,6 +25,8 @@ const HOME_JSON = `json_build_object(
   'tickets', ${HOME_TICKETS_JSON},
   'announcement', ${RECENT_ANNOUNCEMENT_JSON},
   'moveRequest', ${WAITING_MOVE_REQUEST_JSON},
+  'inviteCode', case when m.role = 'admin' then (
+    select code from invite_codes where association_id = m.association_id and active) end,
   'waiting', case when m.role = 'admin' then ${WAITING_JSON} end)`;
 
 /** A user's live memberships, each with all that Home shows for it. */

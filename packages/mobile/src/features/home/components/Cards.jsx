@@ -3,6 +3,7 @@ import CarFront from 'lucide-react-native/icons/car-front';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
@@ -42,16 +43,27 @@ export function ResidentCards({ membership }) {
 export function AdminCard({ membership }) {
   const { t } = useTranslation('home');
   return (
-    <RowGroup dark className="py-1">
-      <Row
-        href="/admin"
-        icon={ShieldCheck}
-        tone="brand"
-        title={t('places.admin')}
-        detail={adminLine(t, membership)}
-        mark={ArrowUpRight}
-      />
-    </RowGroup>
+    <>
+      <RowGroup dark className="py-1">
+        <Row
+          href="/admin"
+          icon={ShieldCheck}
+          tone="brand"
+          title={t('places.admin')}
+          detail={adminLine(t, membership)}
+          mark={ArrowUpRight}
+        />
+      </RowGroup>
+      <RowGroup>
+        {' '}
+        <Row
+          href="/admin/invite"
+          icon={QrCode}
+          title={t('places.invite')}
+          value={membership.home.inviteCode}
+        />
+      </RowGroup>
+    </>
   );
 }
 
