@@ -1,4 +1,13 @@
-import { memo, useContext, useDeferredValue, useId, useMemo } from 'react';
+import {
+  memo,
+  useCallback,
+  useContext,
+  useDeferredValue,
+  useEffect,
+  useId,
+  useMemo,
+  useRef,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, View } from 'react-native';
 import { useColors, useIsWide } from '../../theme';
@@ -46,6 +55,15 @@ const useDeferredRows = (rows, { renderRow, columns, rowHref, onRowPress }) =>
     ),
   );
 
+/** A FlatList refuses a new `onViewableItemsChanged`, though its list may switch to another read. */
+function useSteadyListener(listener) {
+  const latest = useRef();
+  useEffect(() => {
+    latest.current = listener;
+  });
+  return useCallback((event) => latest.current?.(event), []);
+}
+
 /**
  * A `usePagedRead` as rows in a card, virtualised and loading on scroll, with all its states.
  * It is the child of a `<Screen scroll={false}>`. A long list keeps `renderRow` and `columns`
@@ -66,6 +84,7 @@ export function PagedList({ query, items, empty, header, footer, ...drawing }) {
   const { rows, renderRow, columns, rowHref, onRowPress } = useDeferredRows(latest, drawing);
   const isTable = useIsWide() && Boolean(columns);
   const hasHead = isTable && rows.length > 0;
+  const onRowsInView = useSteadyListener(query.onRowsInView);
   const tableId = useId();
   const rowId = (index) => tableId + index;
 
@@ -93,7 +112,7 @@ export function PagedList({ query, items, empty, header, footer, ...drawing }) {
       windowSize={5}
       onEndReached={canLoadMore ? () => query.fetchNextPage() : undefined}
       onEndReachedThreshold={2}
-      onViewableItemsChanged={query.onRowsInView}
+      onViewableItemsChanged={onRowsInView}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       style={{ marginHorizontal: -GUTTER }}

@@ -115,8 +115,6 @@ export function AdminBilling() {
       }
     >
       <PagedList
-        // A list keeps to one read for as long as it is mounted.
-        key={showsHistory}
         header={header}
         query={showsHistory ? history : transfers}
         {...(showsHistory ? historyListProps(t) : transferListProps(t))}
