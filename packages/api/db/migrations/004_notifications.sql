@@ -1,10 +1,12 @@
 -- `params` and `details` fill a translated sentence. They hold no person's name.
+
+-- Thousands are written at once, and no user or association is ever deleted, so no key is checked.
 create table notifications (
-  id uuid primary key default gen_random_uuid(),
-  seq bigint generated always as identity,
-  user_id uuid not null references users,
-  association_id uuid not null references associations,
-  actor_id uuid references users,
+  seq bigint generated always as identity primary key,
+  id uuid not null default gen_random_uuid(),
+  user_id uuid not null,
+  association_id uuid not null,
+  actor_id uuid,
   kind text not null,
   ref_id uuid not null,
   params jsonb not null,

@@ -30,7 +30,7 @@ create sequence payment_turns owned by payments.turn;
 create index on payments (association_id, seq);
 create index on payments (association_id, status, seq) where status <> 'succeeded';
 create index on payments (association_id, settled_at) include (amount_ron) where status = 'succeeded';
-create index on payments (membership_id, seq);
+create index on payments (membership_id, seq) include (status, turn, settled_at, months);
 create index on payments (created_at) where status = 'pending';
 create unique index on payments (coalesce(membership_id, association_id))
   where status = 'pending' and method = 'transfer';
@@ -58,13 +58,14 @@ create index on store_purchases (finish_due_at) where finish_due_at is not null;
 
 -- What the payments come to for each member. It can always be worked out again from them.
 create table subscriptions (
-  id uuid primary key default gen_random_uuid(),
+  id uuid not null default gen_random_uuid(),
   association_id uuid not null,
-  membership_id uuid not null unique references memberships,
+  membership_id uuid not null references memberships,
   paid_by text not null check (paid_by in ('self', 'association')),
   valid_from date not null,
   valid_to date not null,
-  next_notice_on date
+  next_notice_on date,
+  primary key (membership_id) include (id, paid_by, valid_from, valid_to)
 );
 create index on subscriptions (association_id, valid_to) include (membership_id);
 create index on subscriptions (next_notice_on) where next_notice_on is not null;

@@ -28,9 +28,9 @@ export async function eraseAccount(tx) {
   }
 
   await deleteNotificationsAbout(tx, await eraseTicketsOf(tx, userId));
+  await deleteNotificationsAbout(tx, await deleteMoveRequestsOf(tx, userId));
   await deleteDocumentsOf(tx, userId);
   await forgetGuestsOf(tx, userId);
-  await deleteMoveRequestsOf(tx, userId);
   await deletePersonalHistory(tx, userId);
   await deleteNotificationsOf(tx, userId);
   await deleteSessionsOf(tx, userId);

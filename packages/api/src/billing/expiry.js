@@ -17,8 +17,8 @@ const takeDueNotices = (tx) =>
        update subscriptions
        set next_notice_on = (
          select min(valid_to - days) from ${STAGES} where valid_to - days > ${TODAY})
-       where id = any(array(
-         select id from subscriptions
+       where membership_id = any(array(
+         select membership_id from subscriptions
          where next_notice_on <= ${TODAY} and (${NOW} at time zone '${ROMANIAN_TIME}')::time >= '09:00'
          order by next_notice_on limit 500 for update skip locked))
        returning id, membership_id, valid_to,

@@ -1,4 +1,5 @@
 import { TODAY } from '../lib/clock.js';
+import { groupByCountingPayments } from './counting.js';
 import { NOTICE_DAYS } from './expiry.js';
 import { SUBSCRIPTION_JSON } from './sql.js';
 import { replayPayments } from './validity.js';
@@ -8,34 +9,6 @@ export const readSubscription = (db, now, membershipId) =>
     `select ${SUBSCRIPTION_JSON}
      from memberships m left join subscriptions s on s.membership_id = m.id where m.id = $2`,
     [now, membershipId],
-  );
-
-/**
- * The payments that count for each member: the user's own in this association, under any of their
- * memberships, and the collective ones that name their flat, for as long as they live there.
- * Members with the same ones share a row.
- */
-const listCountingPayments = (tx, membershipIds) =>
-  tx.rows(
-    `select array_agg(member.id) as membership_ids, (
-       select coalesce(jsonb_agg(jsonb_build_object(
-         'paidOn', romanian_date(settled_at), 'months', months,
-         'paidBy', case when membership_id is null then 'association' else 'self' end
-       ) order by turn) filter (where status = 'succeeded'), '[]')
-       from payments where id = any(member.payment_ids)) as payments
-     from (
-       select m.id, array(
-         select id from payments where membership_id = any(array(
-           select id from memberships where user_id = m.user_id and association_id = m.association_id))
-         union all
-         select payment_id from payment_units
-         where association_id = m.association_id and unit_key = any(array[m.flat_key, m.user_id::text])
-           and m.live
-       ) as payment_ids
-       from memberships m where m.id = any($1) and m.status in ('approved', 'removed')
-     ) member
-     group by member.payment_ids`,
-    [membershipIds],
   );
 
 /** Notices start over with each new end date, but for one that had passed before the member came. */
@@ -65,7 +38,7 @@ const saveSubscriptions = (tx, associationId, groups) =>
  * groups of `{ membershipIds, validTo }`, with no `validTo` for those who have no paid time.
  */
 export async function replaySubscriptions(tx, associationId, membershipIds) {
-  const counting = await listCountingPayments(tx, membershipIds);
+  const counting = await groupByCountingPayments(tx, associationId, membershipIds);
   const groups = counting.map((group) => ({
     membershipIds: group.membershipIds,
     ...replayPayments(group.payments),

@@ -1,11 +1,11 @@
 import { addMonths } from 'date-fns/addMonths';
 import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 
 /** The end date after `months` are paid for on the day `paidOn`. Dates are YYYY-MM-DD. */
 export function extendValidTo(validTo, { paidOn, months }) {
   const from = validTo && validTo > paidOn ? validTo : paidOn;
-  return formatISO(addMonths(parseISO(from), months), { representation: 'date' });
+  const [year, month, day] = from.split('-');
+  return formatISO(addMonths(new Date(year, month - 1, day), months), { representation: 'date' });
 }
 
 /** The subscription that payments come to, in the order in which they took effect; null for none. */

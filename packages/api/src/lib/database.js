@@ -68,6 +68,7 @@ export function connectDatabase(config, log) {
     max: config.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: 5000,
     idleTimeoutMillis: 300_000,
+    statement_timeout: 25_000,
     query_timeout: 30_000,
     idle_in_transaction_session_timeout: 30_000,
     options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),

@@ -27,16 +27,18 @@ export const findCar = (db, now, associationId, number) =>
 /** Those of `numbers` that are a member's or a guest's, each with the member. */
 export const listKnownCars = (db, now, associationId, numbers) =>
   db.rows(
-    `select distinct on (car.number) car.number, car.is_guest, u.name, m.unit_label
-     from (
-       select number, membership_id, false as is_guest from plates
-       where association_id = $2 and number = any($3)
+    `select near.number, car.is_guest, u.name, m.unit_label
+     from unnest($3::text[] collate "C") as near (number)
+     cross join lateral (
+       select membership_id, false as is_guest from plates
+       where association_id = $2 and number = near.number
        union all (
-         select distinct on (p.plate) p.plate, p.membership_id, true from passes p
-         where p.association_id = $2 and p.plate = any($3) order by p.plate, ${PASS_ORDER})
+         select p.membership_id, true from passes p
+         where p.association_id = $2 and p.plate = near.number order by ${PASS_ORDER} limit 1)
+       order by is_guest limit 1
      ) car
      join memberships m on m.id = car.membership_id
      join users u on u.id = m.user_id
-     order by car.number, car.is_guest limit ${SIMILAR_SHOWN}`,
+     order by near.number limit ${SIMILAR_SHOWN}`,
     [now, associationId, numbers],
   );

@@ -99,8 +99,9 @@ export const deleteOldMoveRequests = (db, now) =>
 
 /** Deletes the requests in which a user has either part. */
 export const deleteMoveRequestsOf = (tx, userId) =>
-  tx.run(
+  tx.column(
     `delete from move_requests r using memberships m
-     where m.user_id = $1 and m.id in (r.asker_id, r.membership_id)`,
+     where m.user_id = $1 and m.id in (r.asker_id, r.membership_id)
+     returning r.id`,
     [userId],
   );

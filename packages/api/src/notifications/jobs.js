@@ -8,9 +8,9 @@ async function deliver({ config, db, clock, mailer, log }, notification) {
     await mailer.send(wordMail(notification, config.PUBLIC_URL));
   } catch (err) {
     log.warn({ err }, 'mail not sent');
-    if (!err.permanent) return postponeMail(db, clock.now(), notification.id);
+    if (!err.permanent) return postponeMail(db, clock.now(), notification.seq);
   }
-  return markMailed(db, notification.id);
+  return markMailed(db, notification.seq);
 }
 
 export const jobs = [

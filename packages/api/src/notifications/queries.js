@@ -65,30 +65,30 @@ export const markManyRead = (db, now, userId, { refId, kind, associationId }) =>
 export const leaseDueMail = (db, now, count) =>
   db.rows(
     `update notifications n set mail_due_at = ${NOW} + interval '2 minutes'
-     where id = any(array(
-       select id from notifications where mail_due_at <= ${NOW}
+     where seq = any(array(
+       select seq from notifications where mail_due_at <= ${NOW}
        order by mail_due_at limit $2 for update skip locked))
-     returning n.id, (select email from users where id = n.user_id), ${WORDING}`,
+     returning n.seq, (select email from users where id = n.user_id), ${WORDING}`,
     [now, count],
   );
 
-export const markMailed = (db, id) =>
-  db.run('update notifications set mail_due_at = null where id = $1', [id]);
+export const markMailed = (db, seq) =>
+  db.run('update notifications set mail_due_at = null where seq = $1', [seq]);
 
 /** Waits as long again as the mail is old, up to 15 minutes. After 3 days it is given up. */
-export const postponeMail = (db, now, id) =>
+export const postponeMail = (db, now, seq) =>
   db.run(
     `update notifications
      set mail_due_at = case when created_at > ${NOW} - interval '3 days' then
        ${NOW} + least(greatest(${NOW} - created_at, interval '5 seconds'), interval '15 minutes') end
-     where id = $2`,
-    [now, id],
+     where seq = $2`,
+    [now, seq],
   );
 
 export const deleteOldNotifications = (db, now) =>
   db.run(
-    `delete from notifications where id = any(array(
-       select id from notifications where created_at < ${NOW} - interval '90 days'
+    `delete from notifications where seq = any(array(
+       select seq from notifications where created_at < ${NOW} - interval '90 days'
        order by created_at limit 5000 for update skip locked))`,
     [now],
   );

@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { idField } from '@ograda/shared/fields';
 import DataLoader from 'dataloader';
 import fp from 'fastify-plugin';
@@ -10,6 +9,14 @@ import { touchMembership } from '../members/queries.js';
 
 // A query that hangs, as on a dead connection, must not hold up the requests that come after it.
 const MAX_BATCH_WAIT_MS = 250;
+
+function endOf(query) {
+  let timer;
+  return new Promise((resolve) => {
+    timer = setTimeout(resolve, MAX_BATCH_WAIT_MS);
+    query.then(resolve, resolve);
+  }).then(() => clearTimeout(timer));
+}
 
 /**
  * Finds out who is calling, and how they stand to the row that the route is about:
@@ -26,7 +33,7 @@ export const sessionsPlugin = fp(async (app, { db, clock }) => {
     const batchScheduleFn = (send) => previous.then(() => setImmediate(send));
     function load(asked) {
       const found = findCallers(db, clock.now(), table, asked);
-      previous = Promise.race([found.catch(() => {}), sleep(MAX_BATCH_WAIT_MS)]);
+      previous = endOf(found);
       return found;
     }
     return new DataLoader(load, { cache: false, batchScheduleFn });
