@@ -36,7 +36,8 @@ function indexBy(payments, keysOf) {
   for (const payment of payments) {
     for (const key of keysOf(payment)) (index[key] ??= []).push(payment);
   }
-  return (keys) => keys.flatMap((key) => index[key] ?? []);
+  // A payment that names a member under two keys counts once.
+  return (keys) => new Set(keys.flatMap((key) => index[key] ?? []));
 }
 
 /**
