@@ -55,7 +55,6 @@ export function AdminCard({ membership }) {
         />
       </RowGroup>
       <RowGroup>
-        {' '}
         <Row
           href="/admin/invite"
           icon={QrCode}
