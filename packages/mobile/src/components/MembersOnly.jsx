@@ -5,7 +5,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../contexts/Membership';
-import { Button, CallButton, EmptyState, ErrorState, QueryView, Screen } from './ui';
+import { Button, CallAdminButton, EmptyState, ErrorState, QueryView, Screen } from './ui';
 
 export function NoMembership() {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function NoMembership() {
 function ProofNeeded() {
   const { t } = useTranslation();
   const { membership, association } = useMembership();
-  const call = <CallButton phone={association.contactPhone} label={t('access.callAdmin')} />;
+  const call = <CallAdminButton association={association} />;
 
   if (membership.home.documentStatus === 'pending') {
     return (

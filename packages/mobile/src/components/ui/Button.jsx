@@ -107,3 +107,8 @@ export function CallButton({ phone, name, label, ...props }) {
     />
   );
 }
+
+export function CallAdminButton({ association, ...props }) {
+  const { t } = useTranslation();
+  return <CallButton phone={association.contactPhone} label={t('access.callAdmin')} {...props} />;
+}

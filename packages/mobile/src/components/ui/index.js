@@ -1,7 +1,7 @@
 export { ApiImage } from './ApiImage';
 export { Avatar, PersonCell } from './Avatar';
 export { Brand } from './Brand';
-export { Button, ButtonRow, CallButton, IconButton } from './Button';
+export { Button, ButtonRow, CallAdminButton, CallButton, IconButton } from './Button';
 export { Card, RowGroup, Section } from './Card';
 export { Chips } from './Chips';
 export { ChoiceField, Choices, SwitchRow } from './Choices';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, CallButton, Notice } from '../../../components/ui';
+import { Button, CallAdminButton, Notice } from '../../../components/ui';
 import { useMembership } from '../../../contexts/Membership';
 
 export function MissingIban() {
@@ -11,7 +11,7 @@ export function MissingIban() {
       {isAdmin ? (
         <Button small variant="plain" label={t('noIban.add')} href="/admin/association" />
       ) : (
-        <CallButton small phone={association.contactPhone} label={t('access.callAdmin')} />
+        <CallAdminButton small association={association} />
       )}
     </Notice>
   );

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  CallButton,
+  CallAdminButton,
   Notice,
   QueryView,
   RowGroup,
@@ -84,7 +84,7 @@ export function OwnDocuments() {
       </RowGroup>
       {sent}
       <Button variant="plain" icon={Plus} label={t('another')} onPress={() => setAdding(true)} />
-      {!isApproved && <CallButton phone={association.contactPhone} label={t('access.callAdmin')} />}
+      {!isApproved && <CallAdminButton association={association} />}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { MAX_MOVE_REQUESTS_A_DAY, newMoveRequestSchema } from '@ograda/shared/move-requests';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { Button, CallButton, Card, PlateField, Text } from '../../../components/ui';
+import { Button, CallAdminButton, Card, PlateField, Text } from '../../../components/ui';
 import { useMembership } from '../../../contexts/Membership';
 import { useOnline } from '../../../lib/connection';
 import { useSchemaForm } from '../../../lib/writes';
@@ -33,7 +33,7 @@ export function AskToMove() {
         onSubmitEditing={ask.submit}
       />
       <Button label={t('ask')} busy={ask.isPending} onPress={ask.submit} />
-      {cannotAsk && <CallButton phone={association.contactPhone} label={t('access.callAdmin')} />}
+      {cannotAsk && <CallAdminButton association={association} />}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { isToday } from 'date-fns/isToday';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CallButton, PagedList, Section, Text } from '../../../components/ui';
+import { CallAdminButton, PagedList, Section, Text } from '../../../components/ui';
 import { useMembership } from '../../../contexts/Membership';
 import { waitsForUser } from './CarsToMove';
 import { RequestHeading } from './RequestHeading';
@@ -19,7 +19,7 @@ function OwnRequest({ request, isLatest }) {
       {isStuck && (
         <>
           <Text>{t(`advice.${status}`)}</Text>
-          <CallButton small phone={association.contactPhone} label={t('access.callAdmin')} />
+          <CallAdminButton small association={association} />
         </>
       )}
     </View>

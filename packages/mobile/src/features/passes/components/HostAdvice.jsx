@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Button, CallButton, Notice } from '../../../components/ui';
+import { Button, CallAdminButton, Notice } from '../../../components/ui';
 import { formatMoment } from '../../../lib/format';
 import { plateTicketHref } from '../../parking/plate-ticket';
 
 /** What the host should know or do, where the labels alone do not say it. */
 export function HostAdvice({ pass, association }) {
   const { t } = useTranslation('passes');
-  const call = <CallButton small phone={association.contactPhone} label={t('access.callAdmin')} />;
+  const call = <CallAdminButton small association={association} />;
 
   if (pass.revokedBy === 'admin') {
     return (
