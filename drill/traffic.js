@@ -20,11 +20,11 @@ export function createTraffic({ apis, smtp }) {
   function callerWith(token) {
     const calling = (method) => async (path, body) => {
       for (let tries = 0; tries < MAX_TRIES; tries++) {
-        const sentAt = performance.now();
+        const askedAt = performance.now();
         const answer = await timed(() =>
           createCaller(anyReplica(), token).send(method, path, body),
         );
-        answers.push({ sentAt, status: answer.status, ms: answer.ms });
+        answers.push({ askedAt, status: answer.status, ms: answer.ms });
         // The try before this one took effect, and only its answer was lost.
         if (tries > 0 && answer.body?.error?.code === 'already_decided') return null;
         if (![0, 503].includes(answer.status)) return bodyOf(answer);
@@ -59,7 +59,7 @@ export function createTraffic({ apis, smtp }) {
     const start = performance.now();
     await pause(ms);
     return {
-      answers: () => answers.filter(({ sentAt }) => sentAt >= start && sentAt < start + ms),
+      answers: () => answers.filter(({ askedAt }) => askedAt >= start && askedAt < start + ms),
     };
   }
 
