@@ -16,8 +16,14 @@ const test = base.extend({
   ],
 });
 
-test('axe finds nothing on any screen, and the console stays clean', async ({ api, open }) => {
+test('axe finds nothing on any screen, and the console stays clean', async ({
+  api,
+  open,
+  errors,
+}) => {
   test.slow();
+  // The draft is written offline.
+  errors.allow(/net::ERR_INTERNET_DISCONNECTED/);
   expect(unlistedRoutes(), 'route files that e2e/screens/list.js leaves out').toEqual([]);
   const { people, things } = await demoCast(api);
 

@@ -20,9 +20,51 @@ async function chooseStatement({ page, tap, things }) {
   await (await chooser).setFiles(file);
 }
 
+/** A form that is filled in asks before it is left, so the app starts afresh after it. */
+const registering =
+  (...keys) =>
+  async ({ page, tap, fill }) => {
+    await fill('associations:name', 'Asociația Castanilor');
+    await fill('associations:address', 'Str. Castanilor 4, Piatra Neamț');
+    await fill('associations:units', '48');
+    await tapping(...keys)({ tap });
+    return () => page.reload();
+  };
+
+async function openScanner({ page, tap }) {
+  await page.context().grantPermissions(['camera']);
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = async () => {
+      const view = document.createElement('canvas');
+      view.getContext('2d').fillRect(0, 0, view.width, view.height);
+      return view.captureStream();
+    };
+  });
+  await tap('join:scan.title');
+  await page.locator('video').waitFor();
+}
+
+async function addLocation({ page, tap, control }) {
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation({ latitude: 46.9275, longitude: 26.3708 });
+  await tap('tickets:location.mine');
+  await (await control('tickets:location.remove')).waitFor();
+  return () => page.reload();
+}
+
+async function writeDraft({ page, tap, fill }) {
+  const title = 'Bec ars la intrare';
+  await page.context().setOffline(true);
+  await fill('tickets:form.title', title);
+  await fill('tickets:form.description', 'Scara B, de luni.');
+  await tap('tickets:form.send');
+  await page.getByRole('button', { name: title }).waitFor();
+}
+
 /**
  * Every screen and main sheet, under who sees it, as `name: [path, step]`. A `{word}` in a path is
- * one of the cast's things. The step leads from the path to what is to be seen.
+ * one of the cast's things. The step leads from the path to what is to be seen, and may return a
+ * function that clears up before the next screen.
  */
 const BY_ROLE = {
   visitor: {
@@ -35,8 +77,11 @@ const BY_ROLE = {
   newcomer: {
     'home-newcomer': ['/'],
     join: ['/join'],
+    scanner: ['/join', openScanner],
     'join-link': ['/join/{inviteCode}'],
     register: ['/register'],
+    'register-billing': ['/register', registering('common:continue')],
+    'register-contact': ['/register', registering('common:continue', 'common:continue')],
   },
   pending: {
     'home-pending': ['/'],
@@ -57,6 +102,7 @@ const BY_ROLE = {
     pass: ['/passes/{pass}'],
     tickets: ['/tickets'],
     'new-ticket': ['/tickets/new'],
+    'ticket-location': ['/tickets/new', addLocation],
     notifications: ['/notifications'],
     ticket: ['/tickets/{ticket}'],
     documents: ['/documents'],
@@ -66,6 +112,8 @@ const BY_ROLE = {
     language: ['/settings', tapping('settings:language')],
     account: ['/account'],
     'erase-account': ['/account', tapping('account:erase.title')],
+    // Last, since it leaves the device offline.
+    'ticket-draft': ['/tickets/new', writeDraft],
   },
   payer: { transfer: ['/payments/{transfer}'] },
   dual: {

@@ -23,7 +23,8 @@ function comeToRest(stillMs) {
       const onShow = document.querySelector('[role=dialog]') ?? document;
       const isLoading = onShow.querySelector('[role=progressbar], [aria-busy=true]');
       const hasPictures = [...document.images].every((image) => image.complete);
-      resolve(Boolean(document.querySelector('main')) && !isLoading && hasPictures);
+      const isPressed = onShow.querySelector('[role=button]:active');
+      resolve(Boolean(document.querySelector('main')) && !isLoading && !isPressed && hasPictures);
     };
     let timer = setTimeout(rest, stillMs);
     const changes = new MutationObserver(() => {
@@ -55,13 +56,21 @@ export function createGuide(page, things) {
     }
   }
 
-  async function tap(key) {
-    const name = wordsFor(key, await page.locator('html').getAttribute('lang'));
-    const control = page.getByRole('button', { name }).or(page.getByRole('radio', { name }));
-    await control.first().tap();
+  const nameOf = async (key) => wordsFor(key, await page.locator('html').getAttribute('lang'));
+
+  async function control(key) {
+    const name = await nameOf(key);
+    return page.getByRole('button', { name }).or(page.getByRole('radio', { name })).first();
   }
 
+  const tap = async (key) => (await control(key)).tap();
+  const fill = async (key, text) =>
+    page.getByRole('textbox', { name: await nameOf(key) }).fill(text);
+
+  let clearUp;
+
   async function show({ path, step }) {
+    if (clearUp) await clearUp().then(settle);
     // A sheet may still be open.
     await page.keyboard.press('Escape');
     await page.evaluate(
@@ -69,9 +78,8 @@ export function createGuide(page, things) {
       path.replace(/\{(\w+)\}/, (_, thing) => things[thing]),
     );
     await settle();
-    if (!step) return;
-    await step({ page, tap, things });
-    await settle();
+    clearUp = await step?.({ page, control, tap, fill, things });
+    if (step) await settle();
   }
 
   return { show, settle };
