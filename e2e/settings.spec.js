@@ -40,12 +40,7 @@ test('what the API words follows the language too', async ({ api, open }) => {
   await expect(page.getByText('Beitritt angefragt')).toBeVisible();
 });
 
-test('a resident turns e-mail notices off and leaves the association', async ({
-  api,
-  open,
-  errors,
-}) => {
-  errors.allow(/status of 404/);
+test('a resident turns e-mail notices off and leaves the association', async ({ api, open }) => {
   const ana = await api.newResident(await api.newAdmin());
   const page = await open(ana, '/settings');
   const notices = page.getByRole('switch', { name: 'E-mail notices' });
@@ -58,6 +53,22 @@ test('a resident turns e-mail notices off and leaves the association', async ({
   await page.getByRole('button', { name: 'Leave association' }).click();
   const question = page.getByRole('dialog', { name: 'Leave Teilor Residence?' });
   await question.getByRole('button', { name: 'Leave association' }).click();
+  await expect(page.getByRole('link', { name: 'Join with code / scan QR' })).toBeVisible();
+});
+
+test('the open tabs of a removed member ask the association nothing more', async ({
+  api,
+  open,
+}) => {
+  const admin = await api.newAdmin();
+  const ana = await api.newResident(admin);
+  const page = await open(ana, '/parking');
+  await expect(page.getByRole('button', { name: 'Add plate' })).toBeVisible();
+  await page.waitForLoadState('networkidle');
+
+  await admin.patch(`/memberships/${ana.membershipId}`, { status: 'removed' });
+  await expect(page.getByRole('button', { name: 'Add plate' })).toBeHidden();
+  await page.getByRole('navigation').getByRole('link', { name: 'Home' }).click();
   await expect(page.getByRole('link', { name: 'Join with code / scan QR' })).toBeVisible();
 });
 

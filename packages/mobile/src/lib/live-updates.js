@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { io } from 'socket.io-client';
 import { doubtConnection } from './connection';
-import { refreshEntities } from './query-client';
+import { doubtMembership, refreshEntities } from './query-client';
 import { API_URL } from './settings';
 
 const RETRY_MS = 5000;
@@ -27,7 +27,10 @@ export function followChanges(token) {
     retry = setTimeout(() => socket.connect(), RETRY_MS);
   }
 
-  socket.on('changed', ({ entity }) => refreshEntities([entity]));
+  socket.on('changed', ({ entity, id }) => {
+    if (entity === 'membership') doubtMembership(id);
+    refreshEntities([entity]);
+  });
   socket.on('connect', () => missedChanges && refreshEntities(['all']));
   socket.on('connect_error', onLost);
   socket.on('disconnect', onLost);

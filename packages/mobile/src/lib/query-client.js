@@ -7,6 +7,7 @@ import { toastError } from './toast';
 const KEPT_PAGES = 4;
 const GATHER_MS = 20;
 const LONGEST_WAIT_MS = 2000;
+const OWN_MEMBERSHIPS = { queryKey: ['/me/memberships'] };
 
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({
@@ -52,18 +53,22 @@ export function watchForeground() {
 
 const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
-async function refetchShowing(entities) {
-  const predicate = ({ meta }) =>
-    entities.has('all') || Boolean(meta?.entities?.some((entity) => entities.has(entity)));
+async function refetch(filters) {
   // An answer that is already on its way may be from before the change.
-  await queryClient.cancelQueries({ predicate });
+  await queryClient.cancelQueries(filters);
   await new Promise((resolve) => {
     const timer = setTimeout(resolve, LONGEST_WAIT_MS);
-    queryClient.invalidateQueries({ predicate }).then(() => resolve(clearTimeout(timer)));
+    queryClient.invalidateQueries(filters).then(() => resolve(clearTimeout(timer)));
   });
 }
 
+const showing = (entities) => ({
+  predicate: ({ meta }) =>
+    entities.has('all') || Boolean(meta?.entities?.some((entity) => entities.has(entity))),
+});
+
 let gathering = null;
+let isMembershipInDoubt = false;
 let lastRound = Promise.resolve();
 
 /**
@@ -75,10 +80,25 @@ export function refreshEntities(entities) {
     const round = (gathering = new Set());
     lastRound = lastRound.then(async () => {
       await pause(GATHER_MS);
+      if (isMembershipInDoubt) {
+        await refetch(OWN_MEMBERSHIPS);
+        await pause(GATHER_MS);
+      }
+      isMembershipInDoubt = false;
       gathering = null;
-      await refetchShowing(round);
+      await refetch(showing(round));
     });
   }
   entities.forEach((entity) => gathering.add(entity));
   return lastRound;
+}
+
+/**
+ * For a change that may have ended one of the user's memberships. The next round reads them
+ * first, so that the screens of an association that is gone close instead of asking it again.
+ */
+export function doubtMembership(membershipId) {
+  isMembershipInDoubt ||= queryClient
+    .getQueriesData(OWN_MEMBERSHIPS)
+    .some(([, data]) => data?.items.some(({ id }) => id === membershipId));
 }

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../lib/api';
 import { useOnline } from '../../lib/connection';
-import { queryClient, refreshEntities } from '../../lib/query-client';
+import { doubtMembership, queryClient, refreshEntities } from '../../lib/query-client';
 import { useRead } from '../../lib/reads';
 import { rememberUser, useUser } from '../../lib/session';
 import { useWrite } from '../../lib/writes';
@@ -18,7 +18,10 @@ export const useChangeUser = (options) => useWrite({ send: changeUser, ...option
 
 export const useLeaveAssociation = (options) =>
   useWrite({
-    send: (membershipId) => api.delete(`/memberships/${membershipId}`),
+    async send(membershipId) {
+      await api.delete(`/memberships/${membershipId}`);
+      doubtMembership(membershipId);
+    },
     entities: ['membership'],
     ...options,
   });
