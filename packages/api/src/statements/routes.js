@@ -5,8 +5,8 @@ import { creditRecordSchema, statementSettlingSchema } from '@ograda/shared/stat
 import { formatISO } from 'date-fns/formatISO';
 import { z } from 'zod';
 import { allow } from '../lib/access-rules.js';
+import { createSideProcess } from '../uploads/side-process.js';
 import { settledStatementAnswer, statementAnswer, toCreditAnswer } from './answers.js';
-import { createStatementReader } from './reading/reader.js';
 import { matchStatement, recordCredit, settleStatement } from './settling.js';
 
 // The file is not kept, so each route is sent it and decides every line afresh.
@@ -15,12 +15,11 @@ const config = {
   upload: { field: 'file', required: true, maxFiles: 1, maxBytes: MAX_STATEMENT_BYTES },
 };
 
-export async function routes(app, { db, clock }) {
-  const reader = createStatementReader();
-  app.addHook('onClose', async () => reader.close());
+const readCredits = createSideProcess(new URL('./reading/process.js', import.meta.url));
 
+export async function routes(app, { db, clock }) {
   const today = () => formatISO(clock.now(), { representation: 'date', in: tz(ROMANIAN_TIME) });
-  const creditsOf = ({ uploads }) => reader.read(uploads[0], today());
+  const creditsOf = ({ uploads }) => readCredits({ path: uploads[0], today: today() });
 
   const settlingBy = (settle) => async (request) => {
     const credits = await creditsOf(request);
