@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { signInCodeIn } from '../dev/server/stand-ins/inbox.js';
-import { columnOf } from './audit.js';
+import { columnOf } from './stored.js';
 import { secondsUntil } from './waiting.js';
 
 // A killed worker's e-mail waits out a lease of two minutes.

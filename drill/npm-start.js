@@ -1,7 +1,8 @@
 import { spawn } from 'node:child_process';
 import { freePort } from '../dev/server/ports.js';
 import { createPeople } from '../packages/api/test/support/people.js';
-import { secondsUntil, timed } from './waiting.js';
+import { timed } from './timing.js';
+import { secondsUntil } from './waiting.js';
 
 /** Runs `npm start` in `cwd`, as the leader of a process group, and waits until it is healthy. */
 export async function npmStart(cwd, { settings, smtp, after }) {

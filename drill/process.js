@@ -1,10 +1,17 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { secondsUntil } from './waiting.js';
 
 export const run = promisify(execFile);
+
+async function megabytesWith(column, id) {
+  const { stdout } = await run('ps', ['-A', '-o', `${column}=`, '-o', 'rss=']);
+  const found = [...stdout.matchAll(new RegExp(`^ *${id} +(\\d+)`, 'gm'))];
+  return Math.round(found.reduce((sum, [, kilobytes]) => sum + kilobytes / 1024, 0));
+}
 
 /** One of the production entry points, which can be killed and started again. */
 export function superviseProcess(entry, settings) {
@@ -34,9 +41,16 @@ export function superviseProcess(entry, settings) {
       return child?.exitCode;
     },
 
-    async megabytes() {
-      const { stdout } = await run('ps', ['-o', 'rss=', '-p', `${child.pid}`]);
-      return Math.round(Number(stdout) / 1024);
+    megabytes: () => megabytesWith('pid', child.pid),
+
+    /** What the processes that it started hold between them. */
+    sideMegabytes: () => megabytesWith('ppid', child.pid),
+
+    /** The most that it has held since its start. Only Linux keeps that figure. */
+    async peakMegabytes() {
+      if (process.platform !== 'linux') return undefined;
+      const status = await readFile(`/proc/${child.pid}/status`, 'utf8');
+      return Math.round(status.match(/VmHWM:\s*(\d+)/)[1] / 1024);
     },
   };
 }

@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { bodyOf, createCaller } from '../packages/api/test/support/client.js';
 import { createPeople } from '../packages/api/test/support/people.js';
-import { timed } from './waiting.js';
+import { timed } from './timing.js';
 
 const MAX_TRIES = 120;
 const RETRY_MS = 250;

@@ -10,13 +10,3 @@ export async function secondsUntil(what, check, limitSeconds = 60) {
   }
   return Number(elapsed().toFixed(1));
 }
-
-/** A call's answer, with the `ms` that it took. Where none came, its `status` is 0. */
-export async function timed(call) {
-  const start = performance.now();
-  const answer = await call().catch(() => ({ status: 0 }));
-  return { ...answer, ms: Math.round(performance.now() - start) };
-}
-
-export const percentile = (answers, share) =>
-  answers.map(({ ms }) => ms).sort((a, b) => a - b)[Math.ceil(answers.length * share) - 1];

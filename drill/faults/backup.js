@@ -4,9 +4,9 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createCaller } from '../../packages/api/test/support/client.js';
 import { SAMPLE_PDF } from '../../packages/api/test/support/samples.js';
-import { columnOf, filesIn, storedPaths } from '../audit.js';
 import { createCluster, createSurroundings } from '../cluster.js';
 import { run } from '../process.js';
+import { columnOf, filesIn, storedPaths } from '../stored.js';
 
 async function runScript(name, argument, { settings }) {
   const script = join(import.meta.dirname, '../../deploy', name);

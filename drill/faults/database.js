@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createCaller } from '../../packages/api/test/support/client.js';
-import { columnOf } from '../audit.js';
 import { secondsUntilCaughtUp } from '../catching-up.js';
-import { percentile, secondsUntil } from '../waiting.js';
+import { columnOf } from '../stored.js';
+import { slowestMs } from '../timing.js';
+import { secondsUntil } from '../waiting.js';
 
 const END_ALL_SESSIONS = `select pg_terminate_backend(pid) from pg_stat_activity
   where datname = current_database() and usename = current_user and pid <> pg_backend_pid()`;
@@ -40,17 +41,12 @@ export const database = {
     relay.setReachable(true);
     assert.deepEqual(healthMeanwhile, [503, 503]);
     assert.deepEqual([...new Set(meanwhile.map(({ status }) => status))], [503]);
-    note(
-      `all ${meanwhile.length} answers meanwhile were 503, within ${percentile(meanwhile, 1)} ms`,
-    );
+    note(`all ${meanwhile.length} answers meanwhile were 503, within ${slowestMs(meanwhile)} ms`);
 
     const isHealthy = async () => (await health()).every((status) => status === 200);
     note(`both replicas were healthy ${await secondsUntil('service returns', isHealthy)} s later`);
     await load.stop();
-    assert.ok(
-      percentile(itsStart.answers(), 1) < SLOWEST_MS,
-      'a request was kept waiting for its 503',
-    );
+    assert.ok(slowestMs(itsStart.answers()) < SLOWEST_MS, 'a request was kept waiting for its 503');
     note(`the gate and the mail had caught up ${await secondsUntilCaughtUp(site)} s later`);
   },
 };

@@ -4,8 +4,8 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createCaller, outcomeOf } from '../../packages/api/test/support/client.js';
 import { postTicket } from '../../packages/api/test/support/tickets.js';
-import { columnOf } from '../audit.js';
 import { PHOTOS } from '../load.js';
+import { columnOf } from '../stored.js';
 
 const ROUNDS = 10;
 

@@ -4,11 +4,13 @@ import { createCaller, outcomeOf } from '../../packages/api/test/support/client.
 import { createPeople } from '../../packages/api/test/support/people.js';
 import { exceedCounts, exceedSizes } from '../limits/members.js';
 import { exceedSignIn } from '../limits/sign-in.js';
-import { percentile, timed } from '../waiting.js';
+import { medianMs, timed } from '../timing.js';
 
 const AT_ONCE = 16;
 const MAX_MEGABYTES = 400;
 const QUICK_MS = 2000;
+
+const megabytesOf = async (api) => (await api.megabytes()) + (await api.sideMegabytes());
 
 export const limits = {
   title: 'each limit exceeded tenfold',
@@ -19,10 +21,7 @@ export const limits = {
   async run({ apis, smtp, load, after }, note) {
     let peak = 0;
     const watch = setInterval(async () => {
-      peak = Math.max(
-        ...(await Promise.all(apis.map((api) => api.megabytes().catch(() => 0)))),
-        peak,
-      );
+      peak = Math.max(...(await Promise.all(apis.map(megabytesOf))), peak);
     }, 200);
     after(() => clearInterval(watch));
 
@@ -56,7 +55,7 @@ export const limits = {
         answers.every(({ status }) => status > 0 && status < 500),
         `${what}: ${outcomes}`,
       );
-      const median = percentile(refused, 0.5);
+      const median = medianMs(refused);
       note(`${what}: ${refused.length} of ${times} got ${refusal}, in a median ${median} ms`);
       assert.ok(median < QUICK_MS, `${what}: the refusal was slow`);
     }
@@ -74,7 +73,7 @@ export const limits = {
     await exceed('requests from an IP', { ...rate, from: () => '127.7.0.1' }, askForProfile);
 
     clearInterval(watch);
-    note(`an API process took ${peak} MB at most`);
+    note(`an API process and its side processes took ${peak} MB at most`);
     assert.ok(peak < MAX_MEGABYTES, `an API process took over ${MAX_MEGABYTES} MB`);
   },
 };

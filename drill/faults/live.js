@@ -3,7 +3,8 @@ import { bodyOf } from '../../packages/api/test/support/client.js';
 import { createPeople } from '../../packages/api/test/support/people.js';
 import { listenAs } from '../../packages/api/test/support/socket.js';
 import { postTicket } from '../../packages/api/test/support/tickets.js';
-import { percentile, secondsUntil } from '../waiting.js';
+import { medianMs } from '../timing.js';
+import { secondsUntil } from '../waiting.js';
 
 const TICKETS = 20;
 
@@ -31,7 +32,7 @@ export const live = {
       load.record('tickets', id);
     }
     note(
-      `${TICKETS} tickets reached the other replica's sockets, in a median ${percentile(changes, 0.5)} ms`,
+      `${TICKETS} tickets reached the other replica's sockets, in a median ${medianMs(changes)} ms`,
     );
 
     const number = 'B123ABC';

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { FAULTS } from '../../dev/loopback/behaviour.js';
 import { createCaller, outcomeOf } from '../../packages/api/test/support/client.js';
-import { columnOf } from '../audit.js';
 import { secondsUntilCaughtUp } from '../catching-up.js';
-import { percentile } from '../waiting.js';
+import { columnOf } from '../stored.js';
+import { medianMs, slowestMs } from '../timing.js';
 
 // Longer than either adapter waits for an answer.
 const FAULT_MS = 11_000;
@@ -11,8 +11,8 @@ const FAULT_MS = 11_000;
 const SLOWEST_MS = 5000;
 
 const describe = (answers) =>
-  `${answers.length} requests, median ${percentile(answers, 0.5)} ms, ` +
-  `slowest ${percentile(answers, 1)} ms`;
+  `${answers.length} requests, median ${medianMs(answers)} ms, ` +
+  `slowest ${slowestMs(answers)} ms`;
 
 export const services = {
   title: 'the gate and SMTP down, failing, answering rubbish, and slow',
@@ -41,8 +41,8 @@ export const services = {
         answers.filter(({ status }) => status < 200 || status >= 300),
         [],
       );
-      assert.ok(percentile(answers, 0.5) <= 3 * percentile(spells.normal.answers(), 0.5));
-      assert.ok(percentile(answers, 1) < SLOWEST_MS);
+      assert.ok(medianMs(answers) <= 3 * medianMs(spells.normal.answers()));
+      assert.ok(slowestMs(answers) < SLOWEST_MS);
     }
     note(`the gate and the mail had caught up ${await secondsUntilCaughtUp(site)} s later`);
     const falseAlarms = "select params from notifications where params::text ~ 'not_recognised'";

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { npmStart } from '../npm-start.js';
-import { secondsUntil, timed } from '../waiting.js';
+import { timed } from '../timing.js';
+import { secondsUntil } from '../waiting.js';
 
 const WAYS = {
   'SIGTERM to npm alone': (pid) => process.kill(pid, 'SIGTERM'),
