@@ -23,6 +23,19 @@ function readConfigOrExit() {
   }
 }
 
+/** The real outside world. */
+export const connectServices = (config, log) => ({
+  config,
+  log,
+  db: connectDatabase(config, log),
+  clock: systemClock,
+  mailer: createSmtpMailer(config),
+  gate: createHttpGate(config),
+  stores: createStores(config),
+  appleId: createAppleId(config),
+  files: createDiskFiles(config),
+});
+
 /**
  * Runs a production process. `start` is handed the real outside world, and returns the function
  * that stops it again on SIGTERM.
@@ -35,17 +48,7 @@ export async function runWithServices(start) {
   const log = createLog(config);
   await migrateDatabase(config, log);
 
-  const services = {
-    config,
-    log,
-    db: connectDatabase(config, log),
-    clock: systemClock,
-    mailer: createSmtpMailer(config),
-    gate: createHttpGate(config),
-    stores: createStores(config),
-    appleId: createAppleId(config),
-    files: createDiskFiles(config),
-  };
+  const services = connectServices(config, log);
   const stop = await start(services);
 
   const options = { delay: 25_000, logger: log, skip: STOP_SIGNALS };
