@@ -75,6 +75,16 @@ test("the export holds all of the user's own things, and nothing of anyone else"
   }
 });
 
+test("an admin's export lists what they did to others, but without the details", async () => {
+  const { admin, resident } = await furnishHousehold(api);
+  for (const { membershipId } of [resident, admin]) {
+    await bodyOf(admin.patch(`/memberships/${membershipId}`, { unitLabel: 'Ap. 90' }));
+  }
+  const [theirs, own] = (await admin.read('/me/export')).history.slice(-2);
+  assert.deepEqual([theirs.action, theirs.isOwn, theirs.details], [own.action, true, null]);
+  assert.match(JSON.stringify(own.details), /Ap\. 90/);
+});
+
 test('the profile takes a phone as it is typed, and keeps what is not sent', async () => {
   const user = await signIn({ name: 'Ana Pop', locale: 'ru' });
   const { name, phone, locale } = await bodyOf(user.patch('/me', { phone: '(0232) 987 654' }));

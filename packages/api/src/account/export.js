@@ -47,9 +47,15 @@ const SECTIONS = {
     select association_id, kind, ref_id, params, created_at, read_at
     from notifications where user_id = $1 order by seq`,
   history: `
-    select association_id, action, actor_id is not distinct from $1 as is_own, created_at,
-      case when membership_id = ${ANY_OWN_MEMBERSHIP} then details end as details
-    from history where actor_id = $1 or membership_id = ${ANY_OWN_MEMBERSHIP} order by seq`,
+    select association_id, action, is_own, created_at, details
+    from (
+      select seq, association_id, action, actor_id is not distinct from $1 as is_own, created_at,
+        details
+      from history where membership_id = ${ANY_OWN_MEMBERSHIP}
+      union all
+      select seq, association_id, action, true, created_at, null
+      from history where actor_id = $1 and (membership_id = ${ANY_OWN_MEMBERSHIP}) is not true
+    ) entries order by seq`,
 };
 
 export const EXPORT_SECTIONS = Object.keys(SECTIONS);

@@ -6,9 +6,9 @@ import { asCell } from './csv.js';
 export const PAYMENT_COLUMNS = {
   createdOn: (payment) => payment.createdOn,
   settledOn: (payment) => payment.settledOn,
-  payer: ({ name, unitCount }, word) =>
-    asCell.text(name) ?? word(unitCount ? 'collective' : 'formerMember'),
-  flat: (payment) => asCell.flat(payment.unitLabel),
+  payer: ({ payer, unitCount }, word) =>
+    asCell.text(payer?.name) ?? word(unitCount ? 'collective' : 'formerMember'),
+  flat: ({ payer }) => asCell.flat(payer?.unitLabel),
   amount: (payment) => asCell.ron(payment.amountRon),
   // Only what counts, so that the column can be added up as it is.
   received: ({ amountRon, status }) => (status === 'succeeded' ? asCell.ron(amountRon) : null),

@@ -11,19 +11,33 @@ async function* pagesOf(readAfter) {
   } while (page.length === PAGE_ROWS);
 }
 
-/** Every payment of an association, newest first. */
-export const paymentPages = (db, associationId) =>
-  pagesOf(({ seq } = { seq: Number.MAX_SAFE_INTEGER }) =>
-    db.rows(
-      `select p.seq, romanian_date(p.created_at) as created_on, p.amount_ron, p.months, p.method,
-         romanian_date(p.settled_at) as settled_on, p.status, p.reference, p.unit_count, p.reason,
-         m.unit_label, (select name from users where id = m.user_id)
-       from payments p left join memberships m on m.id = p.membership_id
-       where p.association_id = $1 and p.seq < $2
-       order by p.seq desc limit ${PAGE_ROWS}`,
-      [associationId, seq],
-    ),
+const listPaymentsBefore = (db, associationId, seq) =>
+  db.rows(
+    `select seq, membership_id, amount_ron, months, method, status, reference, unit_count, reason,
+       romanian_date(created_at) as created_on, romanian_date(settled_at) as settled_on
+     from payments where association_id = $1 and seq < $2
+     order by seq desc limit ${PAGE_ROWS}`,
+    [associationId, seq],
   );
+
+const listPayers = (db, membershipIds) =>
+  db.rows(
+    `select id, unit_label, (select name from users where id = m.user_id)
+     from memberships m where id = any($1)`,
+    [membershipIds],
+  );
+
+/** Every payment of an association, newest first. A member pays many times, and is read once. */
+export function paymentPages(db, associationId) {
+  const payers = new Map();
+  return pagesOf(async ({ seq } = { seq: Number.MAX_SAFE_INTEGER }) => {
+    const payments = await listPaymentsBefore(db, associationId, seq);
+    const unread = payments.map(({ membershipId }) => membershipId).filter((id) => !payers.has(id));
+    for (const payer of await listPayers(db, unread)) payers.set(payer.id, payer);
+    for (const payment of payments) payment.payer = payers.get(payment.membershipId);
+    return payments;
+  });
+}
 
 /** Its live members, by name. */
 export const memberPages = (db, associationId, now) =>
