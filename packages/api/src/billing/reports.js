@@ -63,8 +63,12 @@ export async function reportFailures(tx, payments, event) {
 }
 
 /** Residents cannot open a collective payment, so their notice carries the association's id. */
-export function tellCoveredMembers(tx, associationId, groups, params) {
-  const notices = groups.map(({ membershipIds, validTo }) => ({
+export function tellCoveredMembers(tx, associationId, subscriptions, params) {
+  const coveredUntil = new Map(subscriptions.map(({ validTo }) => [validTo, []]));
+  for (const { membershipId, validTo } of subscriptions) {
+    coveredUntil.get(validTo).push(membershipId);
+  }
+  const notices = Array.from(coveredUntil, ([validTo, membershipIds]) => ({
     associationId,
     to: membershipIds,
     kind: 'payment',

@@ -24,8 +24,8 @@ async function takeEffect(tx, associationId, payments, params) {
   }
   if (collectiveIds.length > 0) {
     const members = await listCoveredMembers(tx, associationId, collectiveIds);
-    const groups = await replaySubscriptions(tx, associationId, members);
-    await tellCoveredMembers(tx, associationId, groups, params);
+    const subscriptions = await replaySubscriptions(tx, associationId, members);
+    await tellCoveredMembers(tx, associationId, subscriptions, params);
   }
 }
 

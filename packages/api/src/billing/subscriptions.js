@@ -1,5 +1,5 @@
 import { TODAY } from '../lib/clock.js';
-import { groupByCountingPayments } from './counting.js';
+import { listCountingPayments } from './counting.js';
 import { NOTICE_DAYS } from './expiry.js';
 import { SUBSCRIPTION_JSON } from './sql.js';
 import { replayPayments } from './validity.js';
@@ -12,15 +12,14 @@ export const readSubscription = (db, now, membershipId) =>
   );
 
 /** Notices start over with each new end date, but for one that had passed before the member came. */
-const saveSubscriptions = (tx, associationId, groups) =>
+const saveSubscriptions = (tx, associationId, subscriptions) =>
   tx.run(
     `with replayed as (
-       select unnest("membershipIds") as membership_id, "paidBy", "validFrom", "validTo"
-       from jsonb_to_recordset($2)
-         as replay ("membershipIds" uuid[], "paidBy" text, "validFrom" date, "validTo" date)
+       select * from jsonb_to_recordset($2)
+         as replay ("membershipId" uuid, "paidBy" text, "validFrom" date, "validTo" date)
      ), unpaid as (
        delete from subscriptions
-       where membership_id = any(array(select membership_id from replayed where "validTo" is null))
+       where membership_id = any(array(select "membershipId" from replayed where "validTo" is null))
      )
      insert into subscriptions
        (association_id, membership_id, paid_by, valid_from, valid_to, next_notice_on)
@@ -30,23 +29,20 @@ const saveSubscriptions = (tx, associationId, groups) =>
        (excluded.paid_by, excluded.valid_from, excluded.valid_to,
         case excluded.valid_to when subscriptions.valid_to then subscriptions.next_notice_on
           else excluded.valid_to - ${NOTICE_DAYS[0]} end)`,
-    [tx.now, JSON.stringify(groups), associationId],
+    [tx.now, JSON.stringify(subscriptions), associationId],
   );
 
 /**
- * The only writer of subscriptions. The caller holds `lockAssociation`. Returns the members in
- * groups of `{ membershipIds, validTo }`, with no `validTo` for those who have no paid time.
+ * The only writer of subscriptions. The caller holds `lockAssociation`. Returns each member's
+ * `{ membershipId, validTo }`, with no `validTo` for one who has no paid time.
  */
 export async function replaySubscriptions(tx, associationId, membershipIds) {
-  const counting = await groupByCountingPayments(tx, associationId, membershipIds);
-  const groups = counting.map((group) => ({
-    membershipIds: group.membershipIds,
-    ...replayPayments(group.payments),
-  }));
-  await saveSubscriptions(tx, associationId, groups);
+  const counting = await listCountingPayments(tx, associationId, membershipIds);
+  const subscriptions = replayPayments(counting);
+  await saveSubscriptions(tx, associationId, subscriptions);
   const id = membershipIds.length === 1 ? membershipIds[0] : undefined;
   tx.announce({ associationId, entity: 'membership', id, to: ['admins', ...membershipIds] });
-  return groups;
+  return subscriptions;
 }
 
 /** These payers and, for one who left and has come back, their new membership. */

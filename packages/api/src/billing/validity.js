@@ -1,20 +1,32 @@
 import { addMonths } from 'date-fns/addMonths';
 import { formatISO } from 'date-fns/formatISO';
+import { remembered } from '../lib/remembered.js';
 
-/** The end date after `months` are paid for on the day `paidOn`. Dates are YYYY-MM-DD. */
-export function extendValidTo(validTo, { paidOn, months }) {
-  const from = validTo && validTo > paidOn ? validTo : paidOn;
-  const [year, month, day] = from.split('-');
+// Dates are YYYY-MM-DD.
+
+function monthsAfter(date, months) {
+  const [year, month, day] = date.split('-');
   return formatISO(addMonths(new Date(year, month - 1, day), months), { representation: 'date' });
 }
 
-/** The subscription that payments come to, in the order in which they took effect; null for none. */
-export const replayPayments = (payments) =>
-  payments.reduce(
-    (before, payment) => ({
-      paidBy: payment.paidBy,
-      validFrom: before && before.validTo >= payment.paidOn ? before.validFrom : payment.paidOn,
-      validTo: extendValidTo(before?.validTo, payment),
-    }),
-    null,
-  );
+/** The end date after `months` are paid for on the day `paidOn`. */
+export const extendValidTo = (validTo, { paidOn, months }, after = monthsAfter) =>
+  after(validTo && validTo > paidOn ? validTo : paidOn, months);
+
+/**
+ * The subscription that each `{ membershipId, payments }` comes to, given the payments in the
+ * order in which they took effect. A member with none gets no `validTo`.
+ */
+export function replayPayments(members) {
+  // Thousands of neighbours pay on the same few hundred days.
+  const known = remembered((date) => remembered((months) => monthsAfter(date, months)));
+  const after = (date, months) => known(date)(months);
+
+  const extend = ({ membershipId, validFrom, validTo }, payment) => ({
+    membershipId,
+    paidBy: payment.paidBy,
+    validFrom: validTo && validTo >= payment.paidOn ? validFrom : payment.paidOn,
+    validTo: extendValidTo(validTo, payment, after),
+  });
+  return members.map(({ membershipId, payments }) => payments.reduce(extend, { membershipId }));
+}
