@@ -1,3 +1,8 @@
+import { randomUUID } from 'node:crypto';
+import { rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { finished } from 'node:stream/promises';
 import multipart from '@fastify/multipart';
 import fp from 'fastify-plugin';
 import { Refusal } from '../lib/refusal.js';
@@ -19,29 +24,47 @@ function refuseForm(error, { field, maxFiles, maxBytes }) {
   return new Refusal('invalid', { message: 'The body is not a multipart form.', fields: {} });
 }
 
-async function receiveForm(request, upload) {
+// The parser's own `saveRequestFiles` deletes a refused form's files twice, and logs that as an error.
+async function saveParts(request, { field, maxFiles, maxBytes }) {
+  const limits = { ...FIELD_LIMITS, files: maxFiles, fileSize: maxBytes };
+  const texts = {};
+  const strays = {};
+  for await (const { fieldname, file, value } of request.parts({ limits })) {
+    if (!file) {
+      texts[fieldname] = value;
+      continue;
+    }
+    if (fieldname !== field) strays[fieldname] = 'invalid';
+    const path = join(tmpdir(), `ograda-upload-${randomUUID()}`);
+    request.uploads.push(path);
+    await writeFile(path, file, { flag: 'wx', mode: 0o600 });
+  }
+  return { texts, strays };
+}
+
+const deleteUploads = ({ uploads, log }) =>
+  Promise.all(uploads.map((path) => rm(path, { force: true }))).catch((err) =>
+    log.error({ err }, 'upload not deleted'),
+  );
+
+async function receiveForm(request, reply, upload) {
   // The parser would read a file that is too large to its very end before saying so.
   const room = upload.maxFiles * upload.maxBytes + FIELD_LIMITS.fields * FIELD_LIMITS.fieldSize;
   if (request.headers['content-length'] > room) throw refuseSize(upload.maxBytes);
 
-  const limits = { ...FIELD_LIMITS, files: upload.maxFiles, fileSize: upload.maxBytes };
-  // The parser logs each refused or dropped upload as an error, and on phones those are routine.
-  const { log } = request;
-  request.log = log.child({}, { level: 'silent' });
-  const { files, values } = await request
-    .saveRequestFiles({ limits })
-    .catch((error) => Promise.reject(refuseForm(error, upload)))
-    .finally(() => (request.log = log));
+  request.uploads = [];
+  const saving = saveParts(request, upload);
+  // A client that hangs up ends the answer while a file is still being written.
+  Promise.allSettled([saving, finished(reply.raw)]).then(() => deleteUploads(request));
+  const { texts, strays } = await saving.catch((error) =>
+    Promise.reject(refuseForm(error, upload)),
+  );
 
-  const stray = files.find(({ fieldname }) => fieldname !== upload.field);
-  if (stray) throw new Refusal('invalid', { fields: { [stray.fieldname]: 'invalid' } });
-  if (upload.required && files.length === 0) {
+  if (Object.keys(strays).length > 0) throw new Refusal('invalid', { fields: strays });
+  if (upload.required && request.uploads.length === 0) {
     throw new Refusal('invalid', { fields: { [upload.field]: 'required' } });
   }
-
-  const texts = Object.values(values).filter(({ type }) => type === 'field');
-  request.body = Object.fromEntries(texts.map(({ fieldname, value }) => [fieldname, value]));
-  request.uploads = files.map(({ filepath }) => filepath);
+  request.body = texts;
 }
 
 /**
@@ -56,7 +79,7 @@ export const multipartPlugin = fp(async (app) => {
   app.addHook('onRoute', (route) => {
     const { upload } = route.config;
     if (!upload) return;
-    route.preValidation = [(request) => receiveForm(request, upload)].concat(
+    route.preValidation = [(request, reply) => receiveForm(request, reply, upload)].concat(
       route.preValidation ?? [],
     );
   });
