@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { STORE_SETTING_NEEDS, STORE_SETTINGS } from './adapters/stores.js';
+import { STORE_SETTING_NEEDS, STORE_SETTINGS } from './adapters/store-settings.js';
 
 const text = z.string();
 const webAddress = z.url({ protocol: /^https?$/ }).overwrite((url) => url.replace(/\/+$/, ''));
