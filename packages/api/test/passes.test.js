@@ -194,7 +194,10 @@ test("open passes are counted on Home, and revoked when the issuer's membership 
   clock.advance(HOUR);
   await Promise.all([0, 5, 9].map((startsIn) => issued(host, { startsIn })));
   const [{ home }] = (await host.read('/me/memberships')).items;
-  assert.deepEqual(home.passes, { active: 1, scheduled: 2 });
+  assert.deepEqual(
+    { ...home.passes, open: home.passes.open.length },
+    { active: 1, scheduled: 2, open: 3 },
+  );
 
   await bodyOf(boss.delete(`/memberships/${host.membershipId}`));
   const { items } = await bodyOf(list(boss, { scope: 'all' }));

@@ -1,4 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { Platform, Share } from 'react-native';
 import {
   act,
@@ -109,4 +110,58 @@ test('a pass on show turns active when its start comes', async () => {
   expect(screen.getByText('Scheduled')).toBeOnTheScreen();
   await settle(61_000);
   expect(screen.getByText('Active')).toBeOnTheScreen();
+});
+
+const MINUTE = 60_000;
+const inMinutes = (count) => new Date(Date.now() + count * MINUTE).toISOString();
+const goOffline = () => act(async () => onlineManager.setOnline(false));
+
+test('offline, a pass still starts and ends, and loses the label of the gate', async () => {
+  const pass = () => ({
+    ...PASS,
+    startsAt: inMinutes(1),
+    endsAt: inMinutes(2),
+    gateState: 'recognised',
+  });
+  await openApp('/passes/pass-1', { answers: { 'GET /passes/pass-1': pass } });
+  await goOffline();
+  await settle(MINUTE);
+  expect(screen.getByText('Active')).toBeOnTheScreen();
+  expect(screen.getByText(/recognise/i)).toBeOnTheScreen();
+  await settle(MINUTE);
+  expect(screen.getByText('Expired')).toBeOnTheScreen();
+  expect(screen.queryByText(/recognise|Share with/i)).toBeNull();
+});
+
+test("the API's word outranks a phone whose clock is ahead, and it is asked again", async () => {
+  let status = 'active';
+  const pass = () => ({ ...PASS, status, startsAt: inMinutes(-60), endsAt: inMinutes(-1) });
+  await openApp('/passes/pass-1', { answers: { 'GET /passes/pass-1': pass } });
+  expect(screen.getByText('Active')).toBeOnTheScreen();
+  status = 'expired';
+  await settle(2 * MINUTE);
+  expect(screen.getByText('Expired')).toBeOnTheScreen();
+});
+
+test('a phone that wakes offline days later counts no guest who has left, and no paid time that is over', async () => {
+  const memberships = () =>
+    pageOf(
+      aMembership({
+        subscription: { status: 'active', validTo: inMinutes(24 * 60).slice(0, 10) },
+        home: {
+          passes: { active: 1, scheduled: 0, open: [{ status: 'active', endsAt: inMinutes(90) }] },
+        },
+      }),
+    );
+  await openApp('/', { answers: { 'GET /me/memberships': memberships } });
+  const lines = () => screen.queryAllByText(/^Paid until|^1 guest/);
+  expect(lines()).toHaveLength(2);
+
+  await goOffline();
+  act(() => focusManager.setFocused(false));
+  jest.setSystemTime(new Date(inMinutes(3 * 24 * 60)));
+  act(() => focusManager.setFocused(undefined));
+  await settle();
+  expect(lines()).toEqual([]);
+  expect(screen.getByText(/subscription has (ended|expired)/i)).toBeOnTheScreen();
 });

@@ -8,6 +8,8 @@ export const PASS_STATUSES = ['scheduled', 'active', 'expired', 'revoked'];
 /** An open pass is scheduled or active; an ended one is expired or revoked. */
 export const PASS_FILTERS = ['open', 'active', 'scheduled', 'ended'];
 
+export const isOpenPass = ({ status }) => status === 'active' || status === 'scheduled';
+
 // Elapsed time, so a change of the clocks gives no pass an hour more or less.
 const LONGEST_PASS_MS = MAX_PASS_HOURS * 60 * 60 * 1000;
 

@@ -3,6 +3,7 @@ import { visibleAssociationAnswer, waitingAnswer } from '../associations/answers
 import { userAnswer } from '../auth/answers.js';
 import { documentAnswer } from '../documents/answers.js';
 import { membershipAnswer } from '../members/answers.js';
+import { passAnswer } from '../passes/answers.js';
 import { homeTicketsAnswer } from '../tickets/answers.js';
 import { EXPORT_SECTIONS } from './export.js';
 
@@ -16,7 +17,11 @@ export const ownMembershipAnswer = membershipAnswer.extend({
     documentStatus: documentAnswer.shape.status.nullable().describe('Of the latest proof'),
     plates: z.strictObject({ total: z.int(), recognised: z.int(), notRecognised: z.int() }),
     transferPending: z.boolean(),
-    passes: z.strictObject({ active: z.int(), scheduled: z.int() }),
+    passes: z.strictObject({
+      active: z.int(),
+      scheduled: z.int(),
+      open: z.array(passAnswer.pick({ status: true, startsAt: true, endsAt: true })),
+    }),
     tickets: homeTicketsAnswer,
     announcement: recent({ title: z.string() }),
     moveRequest: recent({ plate: z.string() }).describe('One that the member has not answered'),

@@ -1,7 +1,7 @@
+import { MOVE_REQUEST_HOURS } from '@ograda/shared/move-requests';
 import { NOW } from '../lib/clock.js';
 
-// Long enough for a request made at night to be found in the morning.
-export const IS_RECENT = `r.created_at > ${NOW} - interval '12 hours'`;
+export const IS_RECENT = `r.created_at > ${NOW} - interval '${MOVE_REQUEST_HOURS} hours'`;
 
 /** The latest request that still waits for an answer from `memberships m`, or null. */
 export const WAITING_MOVE_REQUEST_JSON = `(

@@ -35,12 +35,15 @@ export const PASS_JSON = `(
   from memberships host join users issuer on issuer.id = host.user_id
   where host.id = p.membership_id)`;
 
-/** How many open passes `memberships m` has. */
+/** How many open passes `memberships m` has, and their hours. */
 export const OPEN_PASSES_JSON = `(
   select json_build_object(
     'active', count(*) filter (where ${PASS_CONDITIONS.active}),
-    'scheduled', count(*) filter (where ${PASS_CONDITIONS.scheduled}))
-  from passes p where p.membership_id = m.id)`;
+    'scheduled', count(*) filter (where ${PASS_CONDITIONS.scheduled}),
+    'open', coalesce(json_agg(json_build_object(
+      'status', ${PASS_STATUS}, 'startsAt', iso(p.starts_at), 'endsAt', iso(p.ends_at))
+      order by p.seq), '[]'))
+  from passes p where p.membership_id = m.id and ${IS_OPEN})`;
 
 /** How many passes are active in `associations a`. */
 export const ACTIVE_PASS_COUNT = `(

@@ -1,7 +1,9 @@
+import { ageOwnMembership } from '@ograda/shared/ageing';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useIsRestoring } from '@tanstack/react-query';
 import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
 import { useRead } from '../lib/reads';
+import { useAged } from '../lib/use-aged';
 
 const SHOWN_ON_HOME = [
   'association',
@@ -41,11 +43,8 @@ function useRememberedChoice(userId) {
 export function MembershipProvider({ userId, children }) {
   const isRestoring = useIsRestoring();
   const [choice, switchTo] = useRememberedChoice(userId);
-  const { data, error, fetchStatus, refetch } = useRead('/me/memberships', {
-    params: { limit: 200 },
-    entities: SHOWN_ON_HOME,
-  });
-  const isPaused = fetchStatus === 'paused';
+  const read = useRead('/me/memberships', { params: { limit: 200 }, entities: SHOWN_ON_HOME });
+  const { data, error, isPaused, refetch } = useAged(read, ageOwnMembership);
 
   const value = useMemo(() => {
     const memberships = data?.items ?? [];

@@ -1,7 +1,7 @@
 import { queryClient } from './query-client';
 
 /** The items of a paged read, as the cache holds it. */
-export const itemsOfPages = (list) => list?.pages.flatMap((page) => page.items) ?? [];
+const itemsOfPages = (list) => list?.pages.flatMap((page) => page.items) ?? [];
 
 /** The latest that any cached list of a `collection`, such as 'tickets', has said of one item. */
 export const findListed = (collection, id) =>

@@ -1,15 +1,23 @@
+import { ageMoveRequest } from '@ograda/shared/ageing';
 import { useMembership } from '../../contexts/Membership';
 import { api } from '../../lib/api';
 import { usePagedRead } from '../../lib/reads';
+import { useAged } from '../../lib/use-aged';
 import { useWrite } from '../../lib/writes';
 
 const entities = ['move_request'];
 
 const useRequestsPath = () => `/associations/${useMembership().association.id}/move-requests`;
 
-export const useMoveRequests = (scope) =>
+export function useMoveRequests(scope) {
   // The two scopes' rows differ in shape, so neither can stand in while the other loads.
-  usePagedRead(useRequestsPath(), { params: { scope }, entities, placeholderData: undefined });
+  const query = usePagedRead(useRequestsPath(), {
+    params: { scope },
+    entities,
+    placeholderData: undefined,
+  });
+  return useAged(query, ageMoveRequest);
+}
 
 export function useAskToMove(options) {
   const path = useRequestsPath();

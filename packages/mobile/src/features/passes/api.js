@@ -1,9 +1,11 @@
+import { agePass } from '@ograda/shared/ageing';
 import { useMembership } from '../../contexts/Membership';
 import { api } from '../../lib/api';
-import { findListed, itemsOfPages } from '../../lib/listed';
+import { findListed } from '../../lib/listed';
 import { usePagedRead, useRead } from '../../lib/reads';
+import { useAged } from '../../lib/use-aged';
 import { useWrite } from '../../lib/writes';
-import { fromDraft, untilNextStatus } from './hours';
+import { fromDraft } from './hours';
 
 const entities = ['pass'];
 
@@ -11,19 +13,16 @@ const usePassesPath = () => `/associations/${useMembership().association.id}/pas
 
 /** `params` are the API's: `scope`, `filter` and `q`. */
 export const usePasses = (params) =>
-  usePagedRead(usePassesPath(), {
-    params,
-    entities,
-    refetchInterval: ({ state }) => untilNextStatus(itemsOfPages(state.data)),
-  });
+  useAged(usePagedRead(usePassesPath(), { params, entities }), agePass);
 
 /** A pass that any list has shown opens at once, and offline too. */
-export const usePass = (id) =>
-  useRead(`/passes/${encodeURIComponent(id)}`, {
+export function usePass(id) {
+  const query = useRead(`/passes/${encodeURIComponent(id)}`, {
     entities,
     placeholderData: () => findListed('passes', id),
-    refetchInterval: ({ state }) => untilNextStatus(state.data ? [state.data] : []),
   });
+  return useAged(query, agePass);
+}
 
 export function useIssuePass(options) {
   const path = usePassesPath();

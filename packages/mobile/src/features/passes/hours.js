@@ -6,19 +6,6 @@ import { startOfMinute } from 'date-fns/startOfMinute';
 import { capitalise, formatMoment, formatTime } from '../../lib/format';
 import { i18n } from '../../lib/i18n';
 
-const SOONEST_REFETCH_MS = 5000;
-const LATEST_REFETCH_MS = 60 * 60 * 1000;
-
-export const isOpenPass = ({ status }) => status === 'active' || status === 'scheduled';
-
-/** How long until the clock changes the status of one of these passes, or false if it never will. */
-export function untilNextStatus(passes) {
-  const waits = passes
-    .filter(isOpenPass)
-    .map((pass) => new Date(pass.status === 'active' ? pass.endsAt : pass.startsAt) - Date.now());
-  return waits.length > 0 && Math.max(SOONEST_REFETCH_MS, Math.min(LATEST_REFETCH_MS, ...waits));
-}
-
 /** The pass that a draft means at this moment. With no start it is now; with no end, `hours` on. */
 export function fromDraft({ startsAt, endsAt, hours, ...guest }) {
   const start = startsAt ?? startOfMinute(Date.now()).toISOString();

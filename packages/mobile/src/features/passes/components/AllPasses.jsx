@@ -1,3 +1,4 @@
+import { isOpenPass } from '@ograda/shared/passes';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState } from 'react';
@@ -6,7 +7,7 @@ import { View } from 'react-native';
 import { Chips, EmptyState, PagedList, Screen, SearchBox, Text } from '../../../components/ui';
 import { joinFacts } from '../../../lib/format';
 import { usePasses } from '../api';
-import { formatHours, isOpenPass } from '../hours';
+import { formatHours } from '../hours';
 import { EndPassButton } from './EndPassButton';
 import { GuestAndPlate, PassRow } from './PassRow';
 import { PassStatus } from './PassStatus';

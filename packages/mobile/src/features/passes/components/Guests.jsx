@@ -1,4 +1,5 @@
 import { MAX_PASS_HOURS, MAX_PASSES } from '@ograda/shared/limits';
+import { isOpenPass } from '@ograda/shared/passes';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
@@ -35,7 +36,7 @@ function OpenPasses({ passes }) {
     );
   }
   return (
-    <Section label={t('yours', { used: passes.length, max: MAX_PASSES })}>
+    <Section label={t('yours', { used: passes.filter(isOpenPass).length, max: MAX_PASSES })}>
       <RowGroup>
         {[...passes].sort(soonestFirst).map((pass) => (
           <PassRow key={pass.id} pass={pass} note={romanianHours(pass)} />

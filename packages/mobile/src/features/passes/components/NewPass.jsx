@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_PASSES } from '@ograda/shared/limits';
-import { newPassSchema } from '@ograda/shared/passes';
+import { isOpenPass, newPassSchema } from '@ograda/shared/passes';
 import { router } from 'expo-router';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useForm } from 'react-hook-form';
@@ -28,7 +28,7 @@ export function NewPass() {
   const ended = usePasses({ filter: 'ended' }).data?.items ?? [];
   const form = useForm(FORM);
   const issue = useIssuePass({ form, onSuccess: ({ id }) => router.replace(`/passes/${id}`) });
-  const isAtLimit = open.length >= MAX_PASSES && !issue.isPending && !issue.data;
+  const isAtLimit = open.filter(isOpenPass).length >= MAX_PASSES && !issue.isPending && !issue.data;
 
   return (
     <Screen

@@ -1,3 +1,4 @@
+import { isOpenPass } from '@ograda/shared/passes';
 import { spacePlate } from '@ograda/shared/plates';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,7 @@ import {
 import { useMembership } from '../../../contexts/Membership';
 import { shareMessage } from '../../../lib/share';
 import { usePass } from '../api';
-import { formatRomanianMoment, isOpenPass } from '../hours';
+import { formatRomanianMoment } from '../hours';
 import { EndPassButton } from './EndPassButton';
 import { HostAdvice } from './HostAdvice';
 import { MomentRow } from './MomentRow';
