@@ -1,10 +1,15 @@
 import { onlineManager } from '@tanstack/react-query';
 import { handOverPage } from '../src/lib/device-files';
+import { queryClient } from '../src/lib/query-client';
 import { act, aMembership, fireEvent, openApp, refusal, screen, settle } from './support/app';
 
-jest.mock('../src/lib/device-files', () => ({ handOverPage: jest.fn() }));
+jest.mock('../src/lib/device-files', () => ({
+  ...jest.requireActual('../src/lib/device-files'),
+  handOverPage: jest.fn(),
+}));
 jest.mock('../src/lib/print-fonts', () => ({ printFontFaces: async () => [] }));
 
+const QUOTING = 'GET /associations/association-1/quote';
 const QUOTE = {
   amountRon: 50,
   pricePerMonthRon: 50,
@@ -26,12 +31,13 @@ const PAYMENT = {
 const aGateway = (start) => ({ start: jest.fn(start), onPurchase: () => () => {} });
 const writesIn = (requests) => requests.filter(({ route }) => route.startsWith('POST /payments'));
 
-const openPay = (paymentGateway, { quote, ...options } = {}) =>
+const openPay = (paymentGateway, { quote, answers, ...options } = {}) =>
   openApp('/pay', {
     services: { paymentGateway },
     answers: {
-      'GET /associations/association-1/quote': { ...QUOTE, ...quote },
+      [QUOTING]: { ...QUOTE, ...quote },
       'POST /payments': ({ body }) => ({ ...PAYMENT, ...body }),
+      ...answers,
     },
     ...options,
   });
@@ -81,6 +87,42 @@ test('a resident with a pending transfer is warned, and is led to it in place of
   expect(screen.getByText(/no need to pay again/)).toBeOnTheScreen();
   fireEvent.press(screen.getByRole('radio', { name: /Bank transfer/ }));
   expect(screen.getByRole('link', { name: 'See that transfer' })).toBeOnTheScreen();
+});
+
+describe('Pay, seen before', () => {
+  /** Starts the app again, and presses Pay before the API has said what it costs now. */
+  async function payFromSavedQuote(answer) {
+    const paymentGateway = aGateway(async () => 'pending');
+    const first = await openPay(paymentGateway);
+    await settle(2000);
+    first.unmount();
+    queryClient.clear();
+
+    let release;
+    const late = new Promise((resolve) => (release = resolve));
+    const { requests } = await openPay(paymentGateway, { answers: { [QUOTING]: () => late } });
+    await press(/^Pay 50/);
+    expect(writesIn(requests)).toEqual([]);
+    release(answer);
+    await settle(500);
+    return requests;
+  }
+
+  test('is drawn at once, and pays once the price is known to stand', async () => {
+    expect(writesIn(await payFromSavedQuote(QUOTE))).toHaveLength(1);
+  });
+
+  test('pays nothing at a price that has changed until it is pressed again', async () => {
+    const requests = await payFromSavedQuote({ ...QUOTE, amountRon: 60, pricePerMonthRon: 60 });
+    expect(writesIn(requests)).toEqual([]);
+    expect(screen.getByText(/The amount or the terms have changed/)).toBeOnTheScreen();
+    await press(/^Pay 60/);
+    expect(writesIn(requests)).toHaveLength(1);
+  });
+
+  test('pays nothing while the price cannot be read', async () => {
+    expect(writesIn(await payFromSavedQuote(refusal(503, 'unavailable')))).toEqual([]);
+  });
 });
 
 test('paying is blocked offline', async () => {

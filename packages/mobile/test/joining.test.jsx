@@ -1,6 +1,7 @@
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+import { queryClient } from '../src/lib/query-client';
 import { act, aMembership, fireEvent, openApp, refusal, screen, settle } from './support/app';
 
 const mockAskForCamera = jest.fn();
@@ -79,6 +80,22 @@ describe('the scanner', () => {
     expect(screen.getByText(/Type the code from the poster/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Open phone settings' })).toBeOnTheScreen();
   });
+});
+
+test('a link seen before names its association at once, until its code is found revoked', async () => {
+  const silence = () => new Promise(() => {});
+  for (const [answer, shown] of [
+    [{ name: 'Castanilor 4', complexAddress: 'Cluj' }, 'Castanilor 4'],
+    [silence, 'Castanilor 4'],
+    [refusal(400, 'code_not_valid'), 'Code not valid'],
+    [silence, 'Code not valid'],
+  ]) {
+    const app = await openApp('/join/K7MQ3X', { answers: { 'GET /invite-codes/K7MQ3X': answer } });
+    expect(screen.getByText(/Castanilor 4|Code not valid/)).toHaveTextContent(shown);
+    await settle(2000);
+    app.unmount();
+    queryClient.clear();
+  }
 });
 
 test('the poster and the link open in the share sheet, the poster needing no other file', async () => {

@@ -1,7 +1,8 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { api } from '../../lib/api';
 import { reportCrash } from '../../lib/crash-reports';
-import { refreshEntities } from '../../lib/query-client';
+import { AppError } from '../../lib/errors';
+import { queryClient, refreshEntities } from '../../lib/query-client';
 import { usePagedRead, useRead } from '../../lib/reads';
 import { useWrite } from '../../lib/writes';
 import { usePaymentGateway } from './payment-gateway';
@@ -19,16 +20,30 @@ export const useAssociationPayments = (associationId, params) =>
 export const useMonthlyTotals = (associationId) =>
   useRead(`/associations/${associationId}/payment-totals`, { entities: ['payment'] });
 
+const quotePath = (associationId) => `/associations/${associationId}/quote`;
+
 export const useQuote = ({ associationId, ...params }, options) =>
-  useRead(`/associations/${associationId}/quote`, {
+  useRead(quotePath(associationId), {
     params,
     entities: [...entities, 'association'],
-    // One kept from earlier could offer an amount that is no longer the price.
-    persist: false,
-    gcTime: 0,
+    // A collective quote lists every flat, so the device keeps only the one that a screen opens with.
+    persist: params.months === 1 && !params.uncoveredOnly,
     placeholderData: keepPreviousData,
     ...options,
   });
+
+/** The quote on show may be an old one, so it is read again. If it differs, nothing is ordered. */
+async function orderAsQuoted(order, fields) {
+  const { associationId, method, ...params } = order;
+  const path = quotePath(associationId);
+  const shown = queryClient.getQueryData([path, params]);
+  const fresh = await api.get(path, { params });
+  if (JSON.stringify(fresh) !== JSON.stringify(shown)) {
+    queryClient.setQueryData([path, params], fresh);
+    throw new AppError('quote_changed');
+  }
+  return api.post('/payments', { ...order, ...fields });
+}
 
 // This never rejects: a retry after the store's sheet has opened could charge twice.
 async function buyInStore(gateway, { id, months, productId, method }) {
@@ -47,7 +62,7 @@ async function buyInStore(gateway, { id, months, productId, method }) {
 export function useCheckout(options) {
   const gateway = usePaymentGateway();
   async function send(order, id) {
-    const payment = await api.post('/payments', { ...order, id });
+    const payment = await orderAsQuoted(order, { id });
     return { id, outcome: payment.productId ? await buyInStore(gateway, payment) : 'pending' };
   }
   return useWrite({ send, entities, ...options });
@@ -62,7 +77,7 @@ export async function deliverPurchase({ paymentId, store, token }) {
 
 export const useRecordPayment = (options) =>
   useWrite({
-    send: (order, id) => api.post('/payments', { ...order, id, received: true }),
+    send: (order, id) => orderAsQuoted(order, { id, received: true }),
     entities,
     ...options,
   });

@@ -6,12 +6,17 @@ import { useRead } from '../../lib/reads';
 import { toastDone } from '../../lib/toast';
 import { useWrite } from '../../lib/writes';
 
-/** The association behind a code. Each look at a wrong one counts toward a limit, so it looks once. */
+/**
+ * The association behind a code, or null if the code is not valid: as an answer, that replaces the
+ * name that was kept. Each look at a wrong code counts toward a limit, so a screen looks once.
+ */
 export const useInvitation = (code) =>
   useRead(`/invite-codes/${code}`, {
+    queryFn: ({ queryKey: [path] }) =>
+      api
+        .get(path)
+        .catch((error) => (error.code === 'code_not_valid' ? null : Promise.reject(error))),
     enabled: Boolean(code),
-    persist: false,
-    gcTime: 0,
     refetchOnWindowFocus: false,
     refetchOnReconnect: false,
   });

@@ -43,7 +43,7 @@ export function JoinByLink() {
   const invitation = useInvitation(code);
   const join = useJoinAssociation();
 
-  if (!code || [invitation, join].some(({ error }) => error?.code === 'code_not_valid')) {
+  if (!code || invitation.data === null || join.error?.code === 'code_not_valid') {
     return (
       <Screen back refresh={false} title={t('title')}>
         <EmptyState
