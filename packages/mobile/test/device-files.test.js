@@ -70,9 +70,10 @@ test('a denied camera says so, and a cancelled picker gives nothing', async () =
   expect(await choosePhotos({ from: 'library' })).toEqual([]);
 });
 
-test('a file over 10 MB is refused before it is sent', async () => {
-  getDocumentAsync.mockResolvedValue({ assets: [{ uri: 'deed.pdf', size: 11e6 }] });
+test('a file over 10 MB is refused before it is sent, and its copy is deleted', async () => {
+  getDocumentAsync.mockResolvedValue({ assets: [{ ...putOnDisk('deed.pdf', 1), size: 11e6 }] });
   await expect(chooseFile()).rejects.toMatchObject({ code: 'too_large' });
+  expect(mockDisk.size).toBe(0);
 });
 
 test('a page is shared as an A4 PDF under a safe name, with its text kept as text', async () => {

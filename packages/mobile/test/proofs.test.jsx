@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
 import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import { forgetFile, handOverFile, previewPdf } from '../src/lib/device-files';
 import { aMembership, fireEvent, openApp, pageOf, refusal, screen, settle } from './support/app';
@@ -77,4 +78,18 @@ test('a PDF opens in a preview, and is handed to no other app', async () => {
 
   expect(previewPdf).toHaveBeenCalledWith(LEASE);
   expect(handOverFile).not.toHaveBeenCalled();
+});
+
+test('a proof that was previewed or picked when the app was killed is gone at the next start', async () => {
+  const proofs = [
+    'shared/Ograda.pdf',
+    'DocumentPicker/a.pdf',
+    'ImagePicker/a.heic',
+    'ImageManipulator/a.jpg',
+  ];
+  const paths = [...proofs, 'fonts/Manrope.ttf'];
+  for (const path of paths) new File(Paths.cache, path).create({ intermediates: true });
+
+  await openApp('/privacy');
+  expect(paths.filter((path) => new File(Paths.cache, path).exists)).toEqual(['fonts/Manrope.ttf']);
 });

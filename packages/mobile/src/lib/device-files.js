@@ -6,12 +6,22 @@ import { onSessionEnd } from './session';
 
 const A4_POINTS = { width: 595, height: 842 };
 
-const outbox = () => new Directory(Paths.cache, 'shared');
+const OUTBOX = 'shared';
+// Where Expo's modules put their copies of what the user picks, a proof included.
+const PICKERS_FOLDERS = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
 
-onSessionEnd(() => outbox().exists && outbox().delete());
+/** Deletes what was picked, previewed or shared. An app that is killed leaves such files behind. */
+export async function forgetTemporaryFiles() {
+  for (const name of [OUTBOX, ...PICKERS_FOLDERS]) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
+}
+
+onSessionEnd(forgetTemporaryFiles);
 
 function putInOutbox(bytes, name) {
-  const file = new File(outbox(), name);
+  const file = new File(Paths.cache, OUTBOX, name);
   file.create({ intermediates: true, overwrite: true });
   file.write(bytes);
   return file.uri;

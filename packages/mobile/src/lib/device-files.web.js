@@ -4,6 +4,9 @@ export const sizeOfFile = async (uri) => (await readBlob(uri)).size;
 
 export const forgetFile = (uri) => URL.revokeObjectURL(uri);
 
+/** A browser's copies go with the page. */
+export async function forgetTemporaryFiles() {}
+
 export const asFormPart = async ({ uri, name, type }) =>
   new File([await readBlob(uri)], name, { type });
 

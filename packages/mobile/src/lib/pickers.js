@@ -76,6 +76,9 @@ export async function chooseFile({ types = '*/*', maxBytes = MAX_FILE_BYTES } = 
   const { assets } = await getDocumentAsync({ type: types, base64: false });
   if (!assets) return null;
   const [{ uri, name, mimeType, size }] = assets;
-  if (size > maxBytes) throw new AppError('too_large');
+  if (size > maxBytes) {
+    forgetFile(uri);
+    throw new AppError('too_large');
+  }
   return { uri, name, type: mimeType || 'application/octet-stream', size };
 }

@@ -7,6 +7,8 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState } from 'react';
 import { Overlays } from '../../../components/ui';
 import { watchConnection } from '../../../lib/connection';
+import { reportCrash } from '../../../lib/crash-reports';
+import { forgetTemporaryFiles } from '../../../lib/device-files';
 import { applyLanguage, restoreLanguage } from '../../../lib/language';
 import { queryClient, watchForeground } from '../../../lib/query-client';
 import { restoreSession } from '../../../lib/session';
@@ -25,6 +27,7 @@ function useStartUp() {
   useEffect(watchForeground, []);
   useEffect(applyLanguage, [deviceLocales]);
   useEffect(() => {
+    forgetTemporaryFiles().catch(reportCrash);
     Promise.allSettled([restoreSession(), restoreLanguage()]).then(() => setRestored(true));
   }, []);
   useEffect(() => {
