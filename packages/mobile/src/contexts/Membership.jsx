@@ -48,14 +48,14 @@ export function MembershipProvider({ userId, children }) {
 
   const value = useMemo(() => {
     const memberships = data?.items ?? [];
-    const membership =
-      memberships.find(({ associationId }) => associationId === choice?.associationId) ??
-      memberships[0];
+    const membershipIn = (id) => memberships.find(({ associationId }) => associationId === id);
+    const membership = membershipIn(choice?.associationId) ?? memberships[0];
     const isApproved = membership?.status === 'approved';
     const isAdmin = isApproved && membership.role === 'admin';
     return {
       query: { data, error, isPaused, refetch },
       memberships,
+      membershipIn,
       membership,
       association: membership?.association,
       isApproved,
@@ -76,7 +76,8 @@ export function MembershipProvider({ userId, children }) {
 }
 
 /**
- * `{ membership, association, isApproved, isAdmin, view, memberships, switchTo, query }`.
+ * `{ membership, association, isApproved, isAdmin, view, memberships, switchTo, query }`, and
+ * `membershipIn(associationId)` for what a link opens in another of the user's associations.
  * `isAdmin` is the right, and `view` ('admin' or 'resident') is what the user chose to see.
  * Under `MembersOnly` and /admin there is always a membership.
  */

@@ -17,9 +17,8 @@ import {
 } from '../../../components/ui';
 import { useMembership } from '../../../contexts/Membership';
 import { formatRon } from '../../../lib/format';
-import { shareApiFile } from '../../../lib/share';
 import { useIsWide } from '../../../theme';
-import { useAssociationPayments } from '../api';
+import { sharePaymentSheet, useAssociationPayments } from '../api';
 import { METHOD_ICONS } from '../wording';
 import { historyListProps, transferListProps } from './BillingLists';
 import { MissingIban } from './MissingIban';
@@ -72,10 +71,7 @@ export function AdminBilling() {
   const history = useAssociationPayments(association.id);
 
   const exportPayments = () =>
-    shareApiFile(`/associations/${association.id}/payments.csv`, {
-      name: `${association.name} ${t('places.billing')}.csv`,
-      type: 'text/csv',
-    });
+    sharePaymentSheet(association.id, `${association.name} ${t('places.billing')}`);
   const exporting = { icon: Download, label: t('admin.export'), onPress: exportPayments };
 
   const links = <BillingLinks association={association} />;

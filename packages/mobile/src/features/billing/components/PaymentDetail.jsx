@@ -73,11 +73,10 @@ function PaymentBody({ payment, isAdmin, isOwn }) {
 
 export function PaymentDetail({ id }) {
   const { t } = useTranslation('billing');
-  const { memberships } = useMembership();
+  const { membershipIn } = useMembership();
   const query = usePayment(id);
   const payment = query.data;
-  // A link can lead here from any of the user's associations.
-  const viewer = memberships.find(({ associationId }) => associationId === payment?.associationId);
+  const viewer = membershipIn(payment?.associationId);
   const isAdmin = viewer?.role === 'admin';
   const seen = { payment, isAdmin, isOwn: viewer?.id === payment?.membershipId };
 

@@ -2,18 +2,10 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, QueryView, Skeleton } from '../../../components/ui';
-import { useRead } from '../../../lib/reads';
-import { shareApiFile } from '../../../lib/share';
-import { transferFile } from '../../../lib/transfers';
-import { PDF_TYPE } from '../pdf';
+import { downloadPdfProof, useProofBlob } from '../api';
 
 function PdfFrame({ path, label }) {
-  const query = useRead(path, {
-    queryFn: () => transferFile({ url: path, responseType: 'blob' }),
-    persist: false,
-    gcTime: 0,
-    staleTime: 'static',
-  });
+  const query = useProofBlob(path);
   const show = useCallback(
     (frame) => {
       const address = URL.createObjectURL(query.data);
@@ -45,7 +37,7 @@ export function PdfProof({ path, label }) {
       variant="soft"
       icon={FileText}
       label={t('downloadPdf')}
-      onPress={() => shareApiFile(path, { name: `${label}.pdf`, type: PDF_TYPE })}
+      onPress={() => downloadPdfProof(path, label)}
     />
   );
 }

@@ -44,7 +44,7 @@ export function ProofCard({ proof, decision }) {
   const { t } = useTranslation('documents');
   const [isUnfolded, setUnfolded] = useState(false);
   const { type, status, reason, filePath, contentType, createdAt } = proof;
-  const [File, icon] = contentType === PDF_TYPE ? [PdfProof, FileText] : [PhotoProof, FileImage];
+  const [Viewer, icon] = contentType === PDF_TYPE ? [PdfProof, FileText] : [PhotoProof, FileImage];
   const title = t(`proofOf.${type}`);
   const folding = filePath &&
     !decision && {
@@ -75,7 +75,7 @@ export function ProofCard({ proof, decision }) {
       </Row>
       {filePath && (isUnfolded || decision) ? (
         <View className="gap-3 px-4 pb-4">
-          <File path={filePath} label={title} />
+          <Viewer path={filePath} label={title} />
           {decision}
         </View>
       ) : null}

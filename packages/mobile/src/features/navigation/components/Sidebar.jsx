@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Brand, Card, Icon, Text, Touchable } from '../../../components/ui';
+import { Brand, Card, Text } from '../../../components/ui';
 import { useMembership } from '../../../contexts/Membership';
 import { AssociationPicker } from '../../home/components/AssociationPicker';
 import { Bell } from '../../notifications/components/Bell';
 import { ADMIN_PLACES, placeAt, TAB_PLACES, wayToTabs } from '../places';
+import { PlaceLink } from './PlaceLink';
 
 function Links({ label, places, current, via }) {
-  const { t } = useTranslation();
   return (
     <View role="group" aria-label={label}>
       {label && (
@@ -18,24 +18,16 @@ function Links({ label, places, current, via }) {
           {label}
         </Text>
       )}
-      {places.map((place) => {
-        const isCurrent = place === current;
-        const tone = isCurrent ? 'on-accent' : 'ink';
-        return (
-          <Touchable
-            key={place.href}
-            href={place.href}
-            via={via}
-            aria-current={isCurrent ? 'page' : undefined}
-            className={`min-h-11 flex-row items-center gap-3 rounded-full px-3.5 ${isCurrent ? 'bg-accent' : 'bg-card web:hover:bg-page'}`}
-          >
-            <Icon icon={place.icon} tone={tone} />
-            <Text tone={tone} className="shrink">
-              {t(`places.${place.name}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {places.map((place) => (
+        <PlaceLink
+          key={place.href}
+          place={place}
+          isCurrent={place === current}
+          via={via}
+          text={{ className: 'shrink' }}
+          className={`min-h-11 flex-row gap-3 px-3.5 ${place === current ? '' : 'web:hover:bg-page'}`}
+        />
+      ))}
     </View>
   );
 }

@@ -1,14 +1,20 @@
 import { usePathname, useSegments } from 'expo-router';
 import { useId } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { DoubleTapShield, Icon, TabBarSpace, Text, Touchable } from '../../../components/ui';
+import { DoubleTapShield, TabBarSpace } from '../../../components/ui';
 import { useColors, useIsWide } from '../../../theme';
 import { placeAt, TAB_PLACES, wayToTabs } from '../places';
+import { PlaceLink } from './PlaceLink';
 
 const BAR_HEIGHT = 66;
+const TAB_TEXT = {
+  variant: 'tab',
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  allowFontScaling: false,
+};
 
 /** What scrolls under the bar fades out, so that no scraps of text show around it. */
 function Fade({ height }) {
@@ -30,7 +36,6 @@ function Fade({ height }) {
 }
 
 function TabBar({ bottom }) {
-  const { t } = useTranslation();
   const colors = useColors();
   const current = placeAt(usePathname(), TAB_PLACES);
   const via = wayToTabs(useSegments());
@@ -42,31 +47,17 @@ function TabBar({ bottom }) {
         style={{ height: BAR_HEIGHT, boxShadow: `0 6px 24px ${colors.shadow}` }}
         className="flex-row rounded-full border border-sunken bg-card p-1 phone:p-1.5"
       >
-        {TAB_PLACES.map((place) => {
-          const isCurrent = place === current;
-          const tone = isCurrent ? 'on-accent' : 'ink';
-          return (
-            <Touchable
-              key={place.href}
-              href={place.href}
-              via={via}
-              aria-current={isCurrent ? 'page' : undefined}
-              accessibilityState={{ selected: isCurrent }}
-              className={`min-w-11 shrink grow items-center justify-center gap-0.5 rounded-full ${isCurrent ? 'bg-accent px-1.5 phone:px-0' : 'bg-card'}`}
-            >
-              <Icon icon={place.icon} tone={tone} size={21} />
-              <Text
-                variant="tab"
-                tone={tone}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                allowFontScaling={false}
-              >
-                {t(`places.${place.name}`)}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {TAB_PLACES.map((place) => (
+          <PlaceLink
+            key={place.href}
+            place={place}
+            isCurrent={place === current}
+            via={via}
+            iconSize={21}
+            text={TAB_TEXT}
+            className={`min-w-11 shrink grow justify-center gap-0.5 ${place === current ? 'px-1.5 phone:px-0' : ''}`}
+          />
+        ))}
         <DoubleTapShield />
       </View>
     </View>

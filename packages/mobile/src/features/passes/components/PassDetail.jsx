@@ -76,11 +76,9 @@ function Pass({ pass, membership }) {
 
 export function PassDetail({ id }) {
   const { t } = useTranslation('passes');
-  const { membership: current, memberships } = useMembership();
+  const { membership: current, membershipIn } = useMembership();
   const query = usePass(id);
-  // A link may lead to a pass in another of the user's associations.
-  const membership =
-    memberships.find(({ associationId }) => associationId === query.data?.associationId) ?? current;
+  const membership = membershipIn(query.data?.associationId) ?? current;
 
   return (
     <Screen back="/guests" label={membership.association.name} title={t('pass')}>

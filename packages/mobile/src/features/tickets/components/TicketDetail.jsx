@@ -12,8 +12,7 @@ import { TicketThread } from './TicketThread';
 
 /** How the user stands in the ticket's association, which a link may not have switched to. */
 function useReader(ticket) {
-  const { memberships } = useMembership();
-  const own = memberships.find(({ associationId }) => associationId === ticket?.associationId);
+  const own = useMembership().membershipIn(ticket?.associationId);
   return {
     userId: own?.userId,
     isAdmin: own?.role === 'admin',
