@@ -82,3 +82,16 @@ if (Platform.OS === 'ios') {
     expect(screen.queryByTestId('apple-sign-in')).toBeNull();
   });
 }
+
+test('the wait for a new code runs on while the user is away in their mail app', async () => {
+  await openApp('/sign-in', { user: null, answers: { 'POST /auth/code': {} } });
+  const address = screen.getByLabelText(/^E-mail/);
+  fireEvent.changeText(address, 'ioana@example.com');
+  fireEvent(address, 'submitEditing');
+  await settle();
+  expect(screen.getByText('New code in 30 s')).toBeOnTheScreen();
+
+  jest.setSystemTime(Date.now() + 60_000);
+  await settle(1000);
+  expect(screen.getByRole('button', { name: 'Send a new code' })).toBeOnTheScreen();
+});

@@ -9,21 +9,30 @@ import { Step } from './Step';
 
 const RESEND_AFTER_SECONDS = 30;
 
+// It reads the clock, since timers stand still while the user is away in their mail app.
+function useCountdown(seconds) {
+  const [startedAt, setStartedAt] = useState(Date.now);
+  const [now, setNow] = useState(startedAt);
+
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), 1000);
+    return () => clearInterval(timer);
+  }, []);
+
+  const left = seconds - Math.round(Math.max(0, now - startedAt) / 1000);
+  return [left, () => setStartedAt(Date.now())];
+}
+
 function ResendButton({ email, onSent }) {
   const { t } = useTranslation('auth');
-  const [seconds, setSeconds] = useState(RESEND_AFTER_SECONDS);
+  const [seconds, restart] = useCountdown(RESEND_AFTER_SECONDS);
   const request = useRequestCode({
     onSuccess() {
-      setSeconds(RESEND_AFTER_SECONDS);
+      restart();
       toastDone(t('code.resent'));
       onSent();
     },
   });
-
-  useEffect(() => {
-    const timer = setInterval(() => setSeconds((left) => Math.max(0, left - 1)), 1000);
-    return () => clearInterval(timer);
-  }, []);
 
   if (seconds > 0) {
     return (
