@@ -96,6 +96,17 @@ export const deleteOldNotifications = (db, now) =>
 export const deleteNotificationsAbout = (tx, refIds) =>
   tx.run('delete from notifications where ref_id = any($1)', [refIds]);
 
+/** Deletes the admins' notices of plates that their gate neither holds nor should. */
+export const deleteSpentGateNotices = (tx, associationId) =>
+  tx.run(
+    `delete from notifications n
+     where ref_id = $1 and kind = 'gate' and params ? 'number' and not exists (
+       select from gate_plates g
+       where g.association_id = $1 and g.number = n.params->>'number'
+         and (g.gate_state is not null or g.answer is not null))`,
+    [associationId],
+  );
+
 export const deleteNotificationsOf = (tx, userId) =>
   tx.run('delete from notifications where user_id = $1', [userId]);
 
