@@ -4,11 +4,23 @@ import { DAY } from '../src/lib/clock.js';
 import { startApi } from './support/api.js';
 import { bodyOf, outcomeOf } from './support/client.js';
 import { furnishHousehold } from './support/household.js';
-import { parkingSteps } from './support/parking.js';
+import { noticeTexts } from './support/notices.js';
+import { gateList, gatePath, parkingSteps, postPlate } from './support/parking.js';
 
 const api = await startApi();
-const { anonymous, appleId, db, newAdmin, newPending, signIn, storedFiles } = api;
-const { heldFor, letGateLearn, letPass } = parkingSteps(api);
+const {
+  anonymous,
+  appleId,
+  db,
+  gate,
+  newAdmin,
+  newPending,
+  newResident,
+  runJobs,
+  signIn,
+  storedFiles,
+} = api;
+const { enterAtConsole, heldFor, issuePass, letGateLearn, letPass } = parkingSteps(api);
 
 async function everythingStored() {
   const tables = await db.column(`select tablename from pg_tables where schemaname = 'public'`);
@@ -46,6 +58,63 @@ test('deleting an account leaves its payments in the books, and no trace of the 
     ['failed 50', 'succeeded 50'],
   );
   assert.notEqual((await signIn({ email: profile.email })).id, resident.id);
+});
+
+async function takeOffGate(admin, number) {
+  await bodyOf(admin.delete(`${gatePath(admin)}/plates/${number}`));
+  await runJobs();
+}
+
+test("at a manual gate, a deleted account's plate is named only until it is taken off", async () => {
+  const admin = await newAdmin();
+  gate.setConnected(admin.associationId, false);
+  const [leaver, neighbour] = [await newResident(admin), await newResident(admin)];
+  for (const step of [
+    () => bodyOf(postPlate(neighbour, 'CJ10STA')),
+    () => bodyOf(postPlate(leaver, 'CJ11OWN')),
+    () => bodyOf(admin.put(`${gatePath(admin)}/plates/CJ11OWN`, { answer: 'recognised' })),
+    () => issuePass(leaver, 'CJ12GST', 0, 2),
+    () => bodyOf(leaver.delete('/me')),
+  ]) {
+    await step();
+    await runJobs();
+  }
+  const named = async () => new Set((await noticeTexts(admin)).join().match(/CJ \d+ \w+/g));
+  assert.deepEqual(await named(), new Set(['CJ 10 STA', 'CJ 11 OWN']));
+  assert.deepEqual(await gateList(admin, 'to_remove'), ['CJ11OWN']);
+
+  await takeOffGate(admin, 'CJ11OWN');
+  assert.deepEqual(await named(), new Set(['CJ 10 STA']));
+  await letPass(DAY);
+  assert.doesNotMatch(await everythingStored(), /cj11own|cj12gst/);
+});
+
+test("of the entries taken off a gate, the history names no guest's and no deleted account's", async () => {
+  const admin = await newAdmin();
+  const leaver = await newResident(admin);
+  for (const number of ['TM10AMB', 'TM11OLD', 'TM12OWN', 'TM13GST'])
+    await enterAtConsole(admin, number);
+  const { id } = await bodyOf(postPlate(leaver, 'TM11OLD'));
+  await bodyOf(leaver.delete(`/plates/${id}`));
+  await bodyOf(postPlate(leaver, 'TM12OWN'));
+  await issuePass(leaver, 'TM13GST', 0, 2);
+  await letPass(DAY);
+
+  async function removals() {
+    const { items } = await admin.read(`/associations/${admin.associationId}/history`);
+    return items
+      .filter(({ action }) => action === 'gate_removed')
+      .map(({ text }) => text.replace(' taken off the gate', ''));
+  }
+  for (const number of ['TM10AMB', 'TM11OLD', 'TM13GST']) await takeOffGate(admin, number);
+  assert.deepEqual(await removals(), ['A plate', 'TM 11 OLD', 'TM 10 AMB']);
+
+  await bodyOf(leaver.delete('/me'));
+  await runJobs();
+  await takeOffGate(admin, 'TM12OWN');
+  assert.deepEqual(await removals(), ['A plate', 'A plate', 'A plate', 'TM 10 AMB']);
+  await letPass(DAY);
+  assert.doesNotMatch(await everythingStored(), /tm11old|tm12own|tm13gst/);
 });
 
 test('the last admin deletes their account only once nobody else is left', async () => {

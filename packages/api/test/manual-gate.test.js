@@ -50,6 +50,10 @@ test("the admin's tick is the gate's answer, and a deleted plate is listed until
   await ana.delete(`/plates/${id}`);
   await letPass(DAY);
   assert.deepEqual([await gateList(admin, 'to_remove'), await tasksOf(admin)], [['B123ABC'], 1]);
+  assert.deepEqual(await noticeTitles(admin, 'gate'), [
+    'A plate to enter at the gate',
+    'A plate to take off the gate',
+  ]);
   await bodyOf(admin.delete(`${gatePath(admin)}/plates/B123ABC`));
   await runJobs();
   assert.deepEqual((await admin.read(gatePath(admin))).counts, {
@@ -58,10 +62,7 @@ test("the admin's tick is the gate's answer, and a deleted plate is listed until
     foreign: 0,
     ticked: 1,
   });
-  assert.deepEqual(await noticeTitles(admin, 'gate'), [
-    'A plate to enter at the gate',
-    'A plate to take off the gate',
-  ]);
+  assert.deepEqual(await noticeTitles(admin, 'gate'), []);
 });
 
 test('a plate that the barrier refuses is not recognised, and Try again asks the admin anew', async () => {

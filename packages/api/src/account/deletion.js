@@ -1,6 +1,7 @@
 import { deleteSessionsOf, queueAppleRevocation } from '../auth/queries.js';
 import { eraseUser, lockAccount } from '../auth/users.js';
 import { deleteDocumentsOf } from '../documents/queries.js';
+import { forgetPlates } from '../gate/changes.js';
 import { deletePersonalHistory } from '../history/queries.js';
 import { revokeActiveCode } from '../invites/queries.js';
 import { endMembership, lockMember, requireAnotherAdmin } from '../members/changes.js';
@@ -9,6 +10,7 @@ import { deleteMoveRequestsOf } from '../move-requests/queries.js';
 import { deleteNotificationsAbout, deleteNotificationsOf } from '../notifications/queries.js';
 import { forgetGuestsOf } from '../passes/queries.js';
 import { eraseTicketsOf } from '../tickets/threads.js';
+import { listPlatesEverOf } from './queries.js';
 
 async function leaveForGood(tx, { id, associationId }) {
   const member = await lockMember(tx, { associationId, membershipId: id });
@@ -30,6 +32,7 @@ export async function eraseAccount(tx) {
   await deleteNotificationsAbout(tx, await eraseTicketsOf(tx, userId));
   await deleteNotificationsAbout(tx, await deleteMoveRequestsOf(tx, userId));
   await deleteDocumentsOf(tx, userId);
+  for (const plates of await listPlatesEverOf(tx, userId)) await forgetPlates(tx, plates);
   await forgetGuestsOf(tx, userId);
   await deletePersonalHistory(tx, userId);
   await deleteNotificationsOf(tx, userId);

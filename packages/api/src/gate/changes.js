@@ -1,10 +1,12 @@
-import { recordHistory } from '../history/queries.js';
+import { recordHistory, UNNAMED_PLATE, unnameRemovedPlates } from '../history/queries.js';
 import { Refusal } from '../lib/refusal.js';
+import { deleteSpentGateNotices } from '../notifications/queries.js';
 import { reopenManualPlate, saveManualState } from './manual-gate.js';
 import {
   listHolders,
   saveAnswer,
   saveAsChecking,
+  saveAsUnnamed,
   saveTakeOver,
   saveTickUndone,
 } from './queries.js';
@@ -65,6 +67,16 @@ export async function takeOffGate(tx, associationId, number) {
   const { manual } = await wakeSite(tx, associationId);
   if (manual) return saveTick(tx, associationId, number, 'removed');
 
-  if (!(await saveTakeOver(tx, associationId, number))) throw new Refusal('not_found');
-  await recordHistory(tx, { associationId, action: 'gate_removed', details: { number } });
+  const plate = await saveTakeOver(tx, associationId, number);
+  if (!plate) throw new Refusal('not_found');
+  const details = plate.unnamed ? UNNAMED_PLATE : { number };
+  await recordHistory(tx, { associationId, action: 'gate_removed', details });
+}
+
+/** For a deleted account. The admins go on seeing a plate only until it is off the gate. */
+export async function forgetPlates(tx, { associationId, numbers }) {
+  await wakeSite(tx, associationId);
+  await saveAsUnnamed(tx, associationId, numbers);
+  await unnameRemovedPlates(tx, associationId, numbers);
+  await deleteSpentGateNotices(tx, associationId);
 }

@@ -105,10 +105,22 @@ export const saveTickUndone = (tx, associationId, number) =>
     [associationId, number],
   );
 
-/** Writes nothing, and says so, unless the gate holds someone else's entry for the plate. */
+/**
+ * Writes and returns nothing unless the gate holds someone else's entry for the plate.
+ * It is `unnamed` if it is a guest's or a deleted account's, which the history may not keep.
+ */
 export const saveTakeOver = (tx, associationId, number) =>
-  tx.run(
+  tx.row(
     `update gate_plates set owned = true, sent_at = null, version = version + 1
-     where association_id = $1 and number = $2 and not owned and answer is not null`,
+     where association_id = $1 and number = $2 and not owned and answer is not null
+     returning unnamed or exists (
+       select from passes where association_id = $1 and plate = $2) as unnamed`,
     [associationId, number],
+  );
+
+export const saveAsUnnamed = (tx, associationId, numbers) =>
+  tx.run(
+    `update gate_plates set unnamed = true
+     where association_id = $1 and number = any($2) and not owned`,
+    [associationId, numbers],
   );

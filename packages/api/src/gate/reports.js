@@ -1,4 +1,5 @@
 import { notifyMembers } from '../notifications/notify.js';
+import { deleteSpentGateNotices } from '../notifications/queries.js';
 import { listHolders } from './queries.js';
 
 // Each function here takes what a visit changed, as `{ before, after }`.
@@ -71,10 +72,19 @@ async function reportToAdmins(tx, { associationId, manual, wokenBy }, changes) {
   if (notices.length > 0) await notifyMembers({ ...tx, actorId }, notices);
 }
 
+/** A notice names a plate only while the admins may have to see to it. */
+async function withdrawFromAdmins(tx, associationId, changes) {
+  const hasAnyLeft = changes.some(({ after }) => !after.wanted && !after.answer);
+  if (hasAnyLeft && (await deleteSpentGateNotices(tx, associationId))) {
+    tx.announce({ associationId, entity: 'notification', to: ['admins'] });
+  }
+}
+
 export async function reportPlates(tx, site, changes) {
   const { associationId } = site;
   await reportLabels(tx, associationId, changes);
   await reportToAdmins(tx, site, changes);
+  await withdrawFromAdmins(tx, associationId, changes);
   tx.announce({ associationId, entity: 'gate', to: ['admins'] });
 }
 

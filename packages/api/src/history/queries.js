@@ -35,3 +35,13 @@ export const deletePersonalHistory = (tx, userId) =>
        and not starts_with(action, 'payment_')`,
     [userId],
   );
+
+/** The `details` of a `gate_removed` that does not say which plate it was. */
+export const UNNAMED_PLATE = { context: 'unnamed' };
+
+export const unnameRemovedPlates = (tx, associationId, numbers) =>
+  tx.run(
+    `update history set details = $3
+     where association_id = $1 and action = 'gate_removed' and details->>'number' = any($2)`,
+    [associationId, numbers, UNNAMED_PLATE],
+  );
