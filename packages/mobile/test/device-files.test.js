@@ -78,7 +78,7 @@ test('a file over 10 MB is refused before it is sent, and its copy is deleted', 
 
 test('a page is shared as an A4 PDF under a safe name, with its text kept as text', async () => {
   printToFileAsync.mockResolvedValue(putOnDisk('printed.pdf', 10));
-  await shareAsPdf(html`<h1>${'<Tei> & Co'}</h1>`, { name: 'Afiș A/B.pdf' });
+  await shareAsPdf(html`<h1>${'<Tei> & Co'}</h1>`, { name: 'A\u00ADfiș A/B.pdf' });
 
   expect(printToFileAsync).toHaveBeenCalledWith({
     html: '<h1>&lt;Tei&gt; &amp; Co</h1>',

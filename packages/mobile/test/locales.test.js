@@ -57,6 +57,14 @@ describe.each(['mobile', 'api'])('the texts of %s', (workspace) => {
   });
 });
 
+test.each(LOCALE_CODES)(
+  '%s has a soft hyphen in each word too long for a small phone at 200%%',
+  (language) => {
+    const words = [...textsIn('mobile', language).values()].join(' ').replace(/{{.*?}}/g, ' ');
+    expect(words.match(/\p{L}{16,}/gu)).toBeNull();
+  },
+);
+
 test('every key that the app names exists', () => {
   const keys = [...textsIn('mobile', 'en').keys()];
   const everyFeature = [...new Set(keys.map((key) => key.split(':')[0]))];

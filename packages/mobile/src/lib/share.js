@@ -5,7 +5,7 @@ import { i18n } from './i18n';
 import { toastDone } from './toast';
 import { fetchBytes } from './transfers';
 
-const asFileName = (name) => name.replace(/[^\p{L}\p{N}._]+/gu, '-');
+const asFileName = (name) => name.replace(/\u00AD/g, '').replace(/[^\p{L}\p{N}._]+/gu, '-');
 
 export async function copyText(text) {
   await setStringAsync(text);
