@@ -51,11 +51,16 @@ const MAX_SCALE = {
   plate: 1.5,
 };
 
+// Android breaks at a soft hyphen only in a text that it may hyphenate.
+const hyphenationOf = (text) =>
+  typeof text === 'string' && text.includes('\u00AD') ? 'normal' : undefined;
+
 export function Text({ variant = 'body', tone, className = '', ...props }) {
   const color = TONES[useTone(tone ?? USUAL_TONE[variant] ?? 'ink')];
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_SCALE[variant]}
+      android_hyphenationFrequency={hyphenationOf(props.children)}
       // As on a phone, a word that is too long breaks, and pushes nothing off the screen.
       className={`web:min-w-0 ${VARIANTS[variant]} ${color} ${className}`}
       {...props}
