@@ -1,6 +1,8 @@
+import { ageMembership } from '@ograda/shared/ageing';
 import { api } from '../../lib/api';
 import { usePagedRead, useRead } from '../../lib/reads';
 import { shareApiFile } from '../../lib/share';
+import { useAged } from '../../lib/use-aged';
 import { useWrite } from '../../lib/writes';
 
 const SHOWN = ['membership', 'plate', 'payment'];
@@ -10,10 +12,13 @@ const CHANGED = [...SHOWN, 'pass'];
 const listOf = (associationId) => `/associations/${associationId}/memberships`;
 
 export const useMemberDirectory = (associationId, { filter, q }) =>
-  usePagedRead(listOf(associationId), { params: { filter, q: q || undefined }, entities: SHOWN });
+  useAged(
+    usePagedRead(listOf(associationId), { params: { filter, q: q || undefined }, entities: SHOWN }),
+    ageMembership,
+  );
 
 export const useMemberRecord = (id) =>
-  useRead(`/memberships/${encodeURIComponent(id)}`, { entities: SHOWN });
+  useAged(useRead(`/memberships/${encodeURIComponent(id)}`, { entities: SHOWN }), ageMembership);
 
 export const useEnterMember = (associationId, options) =>
   useWrite({
