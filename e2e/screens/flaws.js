@@ -19,7 +19,8 @@ export function findTextFlaws() {
     if (/^[a-z]\w+([.:][a-z]\w+)+$|\{\{/.test(text)) flaws.add(`untranslated: ${text}`);
 
     for (const { 0: word, index } of text.matchAll(/[\p{L}\d]+/gu)) {
-      range.setStart(nodes.currentNode, index);
+      // Chromium counts a soft hyphen that it has drawn to the letter after it.
+      range.setStart(nodes.currentNode, text[index - 1] === '\u00AD' ? index + 1 : index);
       range.setEnd(nodes.currentNode, index + word.length);
       const boxes = [...range.getClientRects()];
       if (boxes.some(({ top }) => top > boxes[0].top + 4)) flaws.add(`broken: ${word}`);
