@@ -8,9 +8,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ApiImage, IconButton, Text } from './ui';
-import { Layer } from './ui/Layer';
-import { Surface } from './ui/surface';
+import { ApiImage, IconButton, Layer, Surface, Text } from './ui';
 import { Zoomable } from './Zoomable';
 
 const CLOSE_UP = 2.5;

@@ -1,6 +1,3 @@
-import { openURL } from 'expo-linking';
-import Phone from 'lucide-react-native/icons/phone';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useColors } from '../../theme';
 import { useHasLargeText } from '../use-cramped';
@@ -24,7 +21,7 @@ const PLAIN_ON = {
   night: ['bg-paper', 'on-paper'],
 };
 
-function Pill({ variant, icon, iconSize, busy, disabled, onPress, className, children, ...props }) {
+function ButtonFrame({ variant, icon, iconSize, busy, disabled, onPress, className, children, ...props }) {
   const colors = useColors();
   const surface = useSurface();
   const [press, working] = usePress(onPress);
@@ -54,7 +51,7 @@ function Pill({ variant, icon, iconSize, busy, disabled, onPress, className, chi
 export function Button({ label, variant = 'accent', icon, small, className = '', ...props }) {
   const size = small ? 'min-h-11 px-4 py-2' : 'min-h-13 px-5 py-2';
   return (
-    <Pill
+    <ButtonFrame
       variant={variant}
       icon={!useHasLargeText() && icon}
       iconSize={small ? 17 : 20}
@@ -66,14 +63,14 @@ export function Button({ label, variant = 'accent', icon, small, className = '',
           {label}
         </Text>
       )}
-    </Pill>
+    </ButtonFrame>
   );
 }
 
 /** A round button, whose `label` is read out. `variant="bare"` has no fill; `count` is a badge. */
 export function IconButton({ label, variant = 'plain', count, className = '', ...props }) {
   return (
-    <Pill variant={variant} aria-label={label} className={`h-11 w-11 ${className}`} {...props}>
+    <ButtonFrame variant={variant} aria-label={label} className={`h-11 w-11 ${className}`} {...props}>
       {() =>
         count > 0 && (
           <View className="absolute -right-1 -top-1 min-h-5 min-w-5 items-center justify-center rounded-full bg-accent px-1">
@@ -83,32 +80,11 @@ export function IconButton({ label, variant = 'plain', count, className = '', ..
           </View>
         )
       }
-    </Pill>
+    </ButtonFrame>
   );
 }
 
 /** Buttons side by side, which wrap when their words are long. `className="grow"` shares the room. */
 export function ButtonRow({ children }) {
   return <View className="flex-row flex-wrap gap-2">{children}</View>;
-}
-
-/** Dials `phone`: a round button that says "Call <name>", or a full one if given a `label`. */
-export function CallButton({ phone, name, label, ...props }) {
-  const { t } = useTranslation();
-  if (!phone) return null;
-  const Shape = label ? Button : IconButton;
-  return (
-    <Shape
-      icon={Phone}
-      variant="plain"
-      label={label ?? t('call', { name })}
-      onPress={() => openURL(`tel:${phone}`)}
-      {...props}
-    />
-  );
-}
-
-export function CallAdminButton({ association, ...props }) {
-  const { t } = useTranslation();
-  return <CallButton phone={association.contactPhone} label={t('access.callAdmin')} {...props} />;
 }

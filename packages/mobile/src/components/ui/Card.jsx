@@ -1,7 +1,6 @@
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
 import { Surface } from './surface';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** `dark` is for the one thing that matters most on a screen. `flush` leaves the padding to rows. */
@@ -32,20 +31,5 @@ export function RowGroup({ children, ...props }) {
         </Fragment>
       ))}
     </Card>
-  );
-}
-
-/** A small upper-case label over its children. */
-export function Section({ label, action, children }) {
-  return (
-    <View className="gap-2.5 pt-2.5">
-      <View className="flex-row items-center justify-between gap-3 pl-1">
-        <Text variant="label" role="heading" aria-level={2} className="shrink">
-          {label}
-        </Text>
-        {action}
-      </View>
-      {children}
-    </View>
   );
 }

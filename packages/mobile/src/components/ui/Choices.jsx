@@ -1,11 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 import { useColors } from '../../theme';
 import { RowGroup } from './Card';
-import { Chips } from './Chips';
-import { FieldFrame } from './Field';
 import { Row } from './Row';
 
 function Chosen() {
@@ -34,42 +30,5 @@ export function Choices({ label, options, value, onChange }) {
         />
       ))}
     </RowGroup>
-  );
-}
-
-/** `Choices` as a field of a form, or `Chips` with `chips`. */
-export function ChoiceField({ form, name, label, hint, options, chips }) {
-  const { field, fieldState } = useController({ control: form.control, name });
-  const Picker = chips ? Chips : Choices;
-  return (
-    <FieldFrame label={label} hint={hint} error={fieldState.error}>
-      <Picker
-        label={label}
-        options={options}
-        value={field.value}
-        onChange={(value) => void field.onChange(value)}
-      />
-    </FieldFrame>
-  );
-}
-
-const Track = ({ className }) => (
-  <View className={`w-12 rounded-full p-1 ${className}`}>
-    <View className="h-5 w-5 rounded-full bg-card" />
-  </View>
-);
-const SwitchedOn = () => <Track className="items-end bg-accent" />;
-const SwitchedOff = () => <Track className="items-start bg-edge" />;
-
-/** A row that is a switch from edge to edge. */
-export function SwitchRow({ value, onChange, ...row }) {
-  return (
-    <Row
-      role="switch"
-      aria-checked={Boolean(value)}
-      mark={value ? SwitchedOn : SwitchedOff}
-      onPress={() => void onChange(!value)}
-      {...row}
-    />
   );
 }

@@ -1,16 +1,7 @@
 import { View } from 'react-native';
 import { useColors } from '../../theme';
 import { Surface, useTone } from './surface';
-
-/** Each tone's fill, and the tone of what is drawn on it. */
-export const FILLS = {
-  neutral: ['bg-sunken', 'ink'],
-  accent: ['bg-accent-soft', 'accent'],
-  good: ['bg-good-soft', 'good'],
-  waiting: ['bg-waiting-soft', 'waiting'],
-  problem: ['bg-problem-soft', 'problem'],
-  brand: ['bg-brand', 'on-night'],
-};
+import { FILLS } from './tones';
 
 /** A lucide icon. It is decoration: the words beside it, or its button's label, say what it means. */
 export function Icon({ icon: Glyph, tone = 'ink', size = 20 }) {

@@ -1,11 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Copy from 'lucide-react-native/icons/copy';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { copyText } from '../../lib/share';
 import { useColors } from '../../theme';
 import { useHasLargeText, useIsCramped } from '../use-cramped';
-import { IconButton } from './Button';
 import { Icon, IconCircle } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -34,21 +30,21 @@ export function Row({
 }) {
   const colors = useColors();
   const isCramped = useIsCramped();
-  const isLarge = useHasLargeText();
+  const hasLargeText = useHasLargeText();
   const [press, working] = usePress(onPress);
   const [Box, action] = href || onPress ? [Touchable, { href, onPress: press }] : [View];
 
   return (
-    <View className={isLarge ? '' : 'flex-row items-center'}>
+    <View className={hasLargeText ? '' : 'flex-row items-center'}>
       <Box
-        className={`min-h-13 flex-row items-center rounded-card px-4 py-3 ${isLarge ? 'gap-1' : 'flex-1 gap-3'}`}
+        className={`min-h-13 flex-row items-center rounded-card px-4 py-3 ${hasLargeText ? 'gap-1' : 'flex-1 gap-3'}`}
         {...action}
         {...props}
       >
         {icon && !isCramped && <IconCircle icon={icon} tone={tone} />}
-        {!isLarge && leading}
+        {!hasLargeText && leading}
         <View className="flex-1">
-          {isLarge && leading ? <View className="pb-1">{leading}</View> : null}
+          {hasLargeText && leading ? <View className="pb-1">{leading}</View> : null}
           {caption ? <Text variant="detail">{caption}</Text> : null}
           {title ? <Text variant="row">{title}</Text> : null}
           {detail ? <Text variant="detail">{detail}</Text> : null}
@@ -65,29 +61,11 @@ export function Row({
       </Box>
       {trailing ? (
         <View
-          className={`flex-row items-center gap-2 pr-4 ${isLarge ? 'flex-wrap pb-3 pl-4' : '-ml-1'}`}
+          className={`flex-row items-center gap-2 pr-4 ${hasLargeText ? 'flex-wrap pb-3 pl-4' : '-ml-1'}`}
         >
           {trailing}
         </View>
       ) : null}
     </View>
-  );
-}
-
-/** A value with a button that copies it. `copy` is what is copied, if not the value as shown. */
-export function CopyRow({ label, value, copy = value }) {
-  const { t } = useTranslation();
-  return (
-    <Row
-      caption={label}
-      title={value}
-      trailing={
-        <IconButton
-          icon={Copy}
-          label={t('copyNamed', { name: label })}
-          onPress={() => copyText(String(copy))}
-        />
-      }
-    />
   );
 }

@@ -1,16 +1,12 @@
 import { useIsFocused } from 'expo-router';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { createContext, useContext, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useOnline } from '../../lib/connection';
 import { setPageTitle } from '../../lib/page';
 import { useIsWide } from '../../theme';
 import { Footer } from './Footer';
-import { Icon } from './Icon';
+import { OfflineBar } from './OfflineBar';
 import { ScreenHeader } from './ScreenHeader';
-import { Text } from './Text';
 import { UnsavedGuard } from './UnsavedGuard';
 import { useKeyboardOpen } from './use-keyboard';
 import { useRefreshControl } from './use-refresh';
@@ -22,22 +18,6 @@ export const TabBarSpace = createContext(0);
 
 /** The room that a screen's own list must leave after its last row. */
 export const ListEndSpace = createContext(GUTTER);
-
-function OfflineBar() {
-  const { t } = useTranslation();
-  if (useOnline()) return null;
-  return (
-    <View
-      role="status"
-      className="flex-row items-center justify-center gap-2 bg-waiting-soft py-1.5"
-    >
-      <Icon icon={WifiOff} tone="waiting" size={16} />
-      <Text variant="strong" tone="waiting">
-        {t('offline')}
-      </Text>
-    </View>
-  );
-}
 
 /**
  * The frame of every screen.

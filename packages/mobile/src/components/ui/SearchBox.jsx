@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useHasLargeText } from '../use-cramped';
 import { IconButton } from './Button';
-import { FieldFrame, Input } from './Field';
+import { FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
+import { Input } from './Input';
 
 const TYPING_PAUSE_MS = 200;
 

@@ -1,17 +1,7 @@
-import { askToDiscard, ConfirmationHost } from './Confirmation';
+import { askToDiscard } from './Confirmation';
+import { Overlays } from './Overlays';
 import { SheetFrame } from './SheetFrame';
-import { Toasts } from './Toasts';
 import { UnsavedGuard } from './UnsavedGuard';
-
-/** Toasts and confirmations. A Modal covers those of the screen, so each sheet has its own. */
-export function Overlays() {
-  return (
-    <>
-      <Toasts />
-      <ConfirmationHost />
-    </>
-  );
-}
 
 /**
  * A short form or menu, open for as long as it is rendered. `footer` stays above the keyboard.
