@@ -1,5 +1,5 @@
 import { ROWS_PER_PAGE } from '@ograda/shared/limits';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { hashKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 import { api } from './api';
 import { useOnline } from './connection';
@@ -71,5 +71,5 @@ export function usePagedRead(
     if (nearsSkipped) refetch();
   }, [nearsSkipped, first, refetch]);
 
-  return { ...query, onRowsInView };
+  return { ...query, readKey: hashKey([path, params]), onRowsInView };
 }

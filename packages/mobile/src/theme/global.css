@@ -2,6 +2,17 @@
 @tailwind components;
 @tailwind utilities;
 
+@layer base {
+  .box {
+    display: flex;
+    flex-direction: column;
+    flex-shrink: 0;
+    align-content: flex-start;
+    min-width: 0;
+    min-height: 0;
+  }
+}
+
 html {
   background-color: var(--page);
   color-scheme: light dark;

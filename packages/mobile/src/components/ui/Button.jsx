@@ -21,7 +21,17 @@ const PLAIN_ON = {
   night: ['bg-paper', 'on-paper'],
 };
 
-function ButtonFrame({ variant, icon, iconSize, busy, disabled, onPress, className, children, ...props }) {
+function ButtonFrame({
+  variant,
+  icon,
+  iconSize,
+  busy,
+  disabled,
+  onPress,
+  className,
+  children,
+  ...props
+}) {
   const colors = useColors();
   const surface = useSurface();
   const [press, working] = usePress(onPress);
@@ -70,7 +80,12 @@ export function Button({ label, variant = 'accent', icon, small, className = '',
 /** A round button, whose `label` is read out. `variant="bare"` has no fill; `count` is a badge. */
 export function IconButton({ label, variant = 'plain', count, className = '', ...props }) {
   return (
-    <ButtonFrame variant={variant} aria-label={label} className={`h-11 w-11 ${className}`} {...props}>
+    <ButtonFrame
+      variant={variant}
+      aria-label={label}
+      className={`h-11 w-11 ${className}`}
+      {...props}
+    >
       {() =>
         count > 0 && (
           <View className="absolute -right-1 -top-1 min-h-5 min-w-5 items-center justify-center rounded-full bg-accent px-1">

@@ -1,5 +1,6 @@
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
+import { Box } from './Box';
 import { Surface } from './surface';
 import { Touchable } from './Touchable';
 
@@ -16,7 +17,7 @@ export function Card({ dark, flush, className = '', children, ...props }) {
   );
 }
 
-export const Hairline = () => <View className="mx-4 h-px bg-sunken" />;
+export const Hairline = () => <Box className="mx-4 h-px bg-sunken" />;
 
 /** Rows in one card, parted by hairlines. */
 export function RowGroup({ children, ...props }) {

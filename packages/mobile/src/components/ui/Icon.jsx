@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { useColors } from '../../theme';
+import { Box } from './Box';
 import { Surface, useTone } from './surface';
 import { FILLS } from './tones';
 
@@ -7,9 +7,9 @@ import { FILLS } from './tones';
 export function Icon({ icon: Glyph, tone = 'ink', size = 20 }) {
   const color = useColors()[useTone(tone)];
   return (
-    <View aria-hidden>
+    <Box aria-hidden>
       <Glyph color={color} size={size} />
-    </View>
+    </Box>
   );
 }
 
@@ -17,10 +17,10 @@ export function IconCircle({ icon, tone = 'neutral', large }) {
   const [fill, ink] = FILLS[tone];
   const size = large ? 'h-16 w-16' : 'h-11 w-11';
   return (
-    <View className={`items-center justify-center rounded-full ${size} ${fill}`}>
+    <Box className={`items-center justify-center rounded-full ${size} ${fill}`}>
       <Surface value="card">
         <Icon icon={icon} tone={ink} size={large ? 28 : 20} />
       </Surface>
-    </View>
+    </Box>
   );
 }

@@ -1,16 +1,8 @@
-import {
-  memo,
-  useCallback,
-  useContext,
-  useDeferredValue,
-  useEffect,
-  useId,
-  useMemo,
-  useRef,
-} from 'react';
+import { memo, useCallback, useContext, useEffect, useId, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, View } from 'react-native';
+import { ActivityIndicator, FlatList, Platform, View } from 'react-native';
 import { useColors, useIsWide } from '../../theme';
+import { Box } from './Box';
 import { Button } from './Button';
 import { Hairline } from './Card';
 import { hasAnswer, QueryView } from './QueryView';
@@ -18,19 +10,31 @@ import { GUTTER, ListEndSpace } from './Screen';
 import { Skeleton } from './States';
 import { Surface } from './surface';
 import { TableHead, TableRow } from './Table';
+import { SCREENFUL, useDeferredRows } from './use-deferred-rows';
 import { useRefreshControl } from './use-refresh';
 
 const NO_ROWS = [];
 
+// A browser draws rows on the thread that also answers keys, so it takes fewer and more often.
+const PACE = Platform.select({
+  web: { maxToRenderPerBatch: 2, updateCellsBatchingPeriod: 4, scrollEventThrottle: 8 },
+  default: { maxToRenderPerBatch: 4 },
+});
+
+// As a flex box, it would lay all its rows out again whenever one is added.
+const STACK = Platform.select({ web: { display: 'block' } });
+
 /** One row's slice of the card that the rows make together. */
 const Slice = memo(function Slice({ first, last, item, renderRow, ...table }) {
   return (
-    <View className={`bg-card ${first ? 'rounded-t-card' : ''} ${last ? 'rounded-b-card' : ''}`}>
+    <Box
+      className={`bg-card web:contain-content ${first ? 'rounded-t-card' : ''} ${last ? 'rounded-b-card' : ''}`}
+    >
       {!first && <Hairline />}
       <Surface value="card">
         {table.columns ? <TableRow item={item} {...table} /> : renderRow(item)}
       </Surface>
-    </View>
+    </Box>
   );
 });
 
@@ -43,18 +47,6 @@ function NextPage({ query }) {
   if (!query.hasNextPage || query.isPaused) return null;
   return <Button small variant="quiet" label={t('showMore')} onPress={query.fetchNextPage} />;
 }
-
-/**
- * New rows are drawn in slices of time, between which typing and scrolling go on.
- * Until then the old rows keep what drew them, as they may be of another kind.
- */
-const useDeferredRows = (rows, { renderRow, columns, rowHref, onRowPress }) =>
-  useDeferredValue(
-    useMemo(
-      () => ({ rows, renderRow, columns, rowHref, onRowPress }),
-      [rows, renderRow, columns, rowHref, onRowPress],
-    ),
-  );
 
 /** A FlatList refuses a new `onViewableItemsChanged`, though its list may switch to another read. */
 function useSteadyListener(listener) {
@@ -82,12 +74,12 @@ export function PagedList({ query, items, empty, header, footer, ...drawing }) {
   const endSpace = useContext(ListEndSpace);
   const refreshControl = useRefreshControl();
   const latest = items ?? (hasAnswer(query) ? query.data.items : NO_ROWS);
-  const { rows, renderRow, columns, rowHref, onRowPress } = useDeferredRows(latest, drawing);
+  const drawn = useDeferredRows(query, latest, drawing);
+  const { rows, renderRow, columns, rowHref, onRowPress } = drawn;
   const isTable = useIsWide() && Boolean(columns);
   const hasHead = isTable && rows.length > 0;
   const onRowsInView = useSteadyListener(query.onRowsInView);
   const tableId = useId();
-  const rowId = (index) => tableId + index;
 
   const renderItem = ({ item, index }) => (
     <Slice
@@ -95,21 +87,21 @@ export function PagedList({ query, items, empty, header, footer, ...drawing }) {
       first={index === 0 && !hasHead}
       last={index === rows.length - 1}
       {...(isTable
-        ? { columns, id: rowId(index), href: rowHref?.(item), onPress: onRowPress }
+        ? { columns, tableId, index, href: rowHref?.(item), onPress: onRowPress }
         : { renderRow })}
     />
   );
 
   // Read while rendering: a query reports changes only to the fields that a render has read.
-  const canLoadMore = query.hasNextPage && !query.isFetching && !query.isError;
+  const canLoadMore = query.hasNextPage && !query.isFetching && !query.isError && !drawn.areLeaving;
 
   return (
     <FlatList
       strictMode
       data={rows}
       renderItem={renderItem}
-      initialNumToRender={12}
-      maxToRenderPerBatch={4}
+      initialNumToRender={SCREENFUL}
+      {...PACE}
       windowSize={5}
       onEndReached={canLoadMore ? () => query.fetchNextPage() : undefined}
       onEndReachedThreshold={2}
@@ -117,11 +109,11 @@ export function PagedList({ query, items, empty, header, footer, ...drawing }) {
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       style={{ marginHorizontal: -GUTTER }}
-      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: endSpace }}
+      contentContainerStyle={{ ...STACK, paddingHorizontal: GUTTER, paddingBottom: endSpace }}
       ListHeaderComponent={
         <View className="pt-1">
           {header && <View className="gap-3 pb-3">{header}</View>}
-          {hasHead && <TableHead columns={columns} rowIds={rows.map((_, index) => rowId(index))} />}
+          {hasHead && <TableHead columns={columns} tableId={tableId} rowCount={rows.length} />}
         </View>
       }
       ListEmptyComponent={

@@ -1,14 +1,14 @@
 import { spacePlate } from '@ograda/shared/plates';
-import { View } from 'react-native';
+import { Box } from './Box';
 import { Text } from './Text';
 
 /** A number plate, white in the dark too. In a row that centres its parts, wrap it in a View. */
 export function Plate({ number, small }) {
   return (
-    <View
+    <Box
       className={`flex-row self-start overflow-hidden border border-on-paper bg-paper ${small ? 'rounded-md' : 'rounded-lg'}`}
     >
-      <View className={`bg-brand ${small ? 'w-2' : 'w-3'}`} />
+      <Box className={`bg-brand ${small ? 'w-2' : 'w-3'}`} />
       <Text
         variant={small ? 'strong' : 'plate'}
         tone="on-paper"
@@ -17,6 +17,6 @@ export function Plate({ number, small }) {
       >
         {spacePlate(number)}
       </Text>
-    </View>
+    </Box>
   );
 }

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { ActivityIndicator, View } from 'react-native';
 import { useColors } from '../../theme';
 import { useHasLargeText, useIsCramped } from '../use-cramped';
+import { Box } from './Box';
 import { Icon, IconCircle } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -32,25 +33,25 @@ export function Row({
   const isCramped = useIsCramped();
   const hasLargeText = useHasLargeText();
   const [press, working] = usePress(onPress);
-  const [Box, action] = href || onPress ? [Touchable, { href, onPress: press }] : [View];
+  const [Line, action] = href || onPress ? [Touchable, { href, onPress: press }] : [View];
 
   return (
-    <View className={hasLargeText ? '' : 'flex-row items-center'}>
-      <Box
-        className={`min-h-13 flex-row items-center rounded-card px-4 py-3 ${hasLargeText ? 'gap-1' : 'flex-1 gap-3'}`}
+    <Box className={hasLargeText ? '' : 'flex-row items-center'}>
+      <Line
+        className={`min-h-13 flex-row items-center rounded-card px-4 py-3 web:!-outline-offset-2 ${hasLargeText ? 'gap-1' : 'flex-1 gap-3'}`}
         {...action}
         {...props}
       >
         {icon && !isCramped && <IconCircle icon={icon} tone={tone} />}
         {!hasLargeText && leading}
-        <View className="flex-1">
-          {hasLargeText && leading ? <View className="pb-1">{leading}</View> : null}
+        <Box className="flex-1">
+          {hasLargeText && leading ? <Box className="pb-1">{leading}</Box> : null}
           {caption ? <Text variant="detail">{caption}</Text> : null}
           {title ? <Text variant="row">{title}</Text> : null}
           {detail ? <Text variant="detail">{detail}</Text> : null}
           {isCramped && value != null && <Text variant="detail">{value}</Text>}
-          {children ? <View className="gap-1.5 pt-1">{children}</View> : null}
-        </View>
+          {children ? <Box className="gap-1.5 pt-1">{children}</Box> : null}
+        </Box>
         {!isCramped && value != null && (
           <Text variant="detail" className="max-w-[40%] text-right">
             {value}
@@ -58,14 +59,14 @@ export function Row({
         )}
         {working && <ActivityIndicator aria-hidden color={colors.muted} />}
         {!working && mark && <Icon icon={mark} />}
-      </Box>
+      </Line>
       {trailing ? (
-        <View
+        <Box
           className={`flex-row items-center gap-2 pr-4 ${hasLargeText ? 'flex-wrap pb-3 pl-4' : '-ml-1'}`}
         >
           {trailing}
-        </View>
+        </Box>
       ) : null}
-    </View>
+    </Box>
   );
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from './Box';
 import { Icon } from './Icon';
 import { Surface } from './surface';
 import { Text } from './Text';
@@ -8,7 +8,7 @@ import { FILLS, TONE_ICONS } from './tones';
 export function StatusPill({ tone = 'neutral', icon = TONE_ICONS[tone], label }) {
   const [fill, ink] = FILLS[tone];
   return (
-    <View
+    <Box
       className={`max-w-full flex-row items-center gap-1.5 self-start rounded-field px-2.5 py-1 ${fill}`}
     >
       <Surface value="card">
@@ -17,10 +17,10 @@ export function StatusPill({ tone = 'neutral', icon = TONE_ICONS[tone], label })
           {label}
         </Text>
       </Surface>
-    </View>
+    </Box>
   );
 }
 
 export const PillLine = ({ children }) => (
-  <View className="shrink flex-row flex-wrap gap-1.5">{children}</View>
+  <Box className="shrink flex-row flex-wrap gap-1.5">{children}</Box>
 );

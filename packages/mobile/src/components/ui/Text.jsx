@@ -62,7 +62,7 @@ export function Text({ variant = 'body', tone, className = '', ...props }) {
       maxFontSizeMultiplier={MAX_SCALE[variant]}
       android_hyphenationFrequency={hyphenationOf(props.children)}
       // As on a phone, a word that is too long breaks, and pushes nothing off the screen.
-      className={`web:min-w-0 ${VARIANTS[variant]} ${color} ${className}`}
+      className={`web:static web:min-w-0 ${VARIANTS[variant]} ${color} ${className}`}
       {...props}
     />
   );

@@ -52,5 +52,9 @@ function TermsWithPending({ pendingTransfer: answer, onPendingTransfer, ...paid 
 
 /** Asks what a line's money pays for. */
 export function CreditTerms(props) {
-  return props.quote.pendingTransferId ? <TermsWithPending {...props} /> : <MonthsPaid {...props} />;
+  return props.quote.pendingTransferId ? (
+    <TermsWithPending {...props} />
+  ) : (
+    <MonthsPaid {...props} />
+  );
 }

@@ -69,7 +69,14 @@ export function RecordCredit({ statement, credit, ...frame }) {
     />
   );
   const renderTerms = (terms) => (
-    <CreditTerms credit={credit} quote={terms} months={months} onMonths={setMonths} pendingTransfer={pendingTransfer} onPendingTransfer={setPendingTransfer} />
+    <CreditTerms
+      credit={credit}
+      quote={terms}
+      months={months}
+      onMonths={setMonths}
+      pendingTransfer={pendingTransfer}
+      onPendingTransfer={setPendingTransfer}
+    />
   );
   return (
     <Sheet {...frame} footer={footer}>
