@@ -1,15 +1,13 @@
-import { memo, useCallback, useContext, useEffect, useId, useRef } from 'react';
+import { useCallback, useContext, useEffect, useId, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, Platform, View } from 'react-native';
 import { useColors, useIsWide } from '../../theme';
-import { Box } from './Box';
 import { Button } from './Button';
-import { Hairline } from './Card';
+import { ListCell, ListDrawing, renderListRow } from './ListCell';
 import { hasAnswer, QueryView } from './QueryView';
 import { GUTTER, ListEndSpace } from './Screen';
 import { Skeleton } from './States';
-import { Surface } from './surface';
-import { TableHead, TableRow } from './Table';
+import { TableHead } from './Table';
 import { SCREENFUL, useDeferredRows } from './use-deferred-rows';
 import { useRefreshControl } from './use-refresh';
 
@@ -23,20 +21,6 @@ const PACE = Platform.select({
 
 // As a flex box, it would lay all its rows out again whenever one is added.
 const STACK = Platform.select({ web: { display: 'block' } });
-
-/** One row's slice of the card that the rows make together. */
-const Slice = memo(function Slice({ first, last, item, renderRow, ...table }) {
-  return (
-    <Box
-      className={`bg-card web:contain-content ${first ? 'rounded-t-card' : ''} ${last ? 'rounded-b-card' : ''}`}
-    >
-      {!first && <Hairline />}
-      <Surface value="card">
-        {table.columns ? <TableRow item={item} {...table} /> : renderRow(item)}
-      </Surface>
-    </Box>
-  );
-});
 
 function NextPage({ query }) {
   const { t } = useTranslation();
@@ -76,57 +60,55 @@ export function PagedList({ query, items, empty, header, footer, ...drawing }) {
   const latest = items ?? (hasAnswer(query) ? query.data.items : NO_ROWS);
   const drawn = useDeferredRows(query, latest, drawing);
   const { rows, renderRow, columns, rowHref, onRowPress } = drawn;
-  const isTable = useIsWide() && Boolean(columns);
-  const hasHead = isTable && rows.length > 0;
+  const count = rows.length;
+  const id = useId();
+  const tableId = useIsWide() && columns ? id : null;
   const onRowsInView = useSteadyListener(query.onRowsInView);
-  const tableId = useId();
-
-  const renderItem = ({ item, index }) => (
-    <Slice
-      item={item}
-      first={index === 0 && !hasHead}
-      last={index === rows.length - 1}
-      {...(isTable
-        ? { columns, tableId, index, href: rowHref?.(item), onPress: onRowPress }
-        : { renderRow })}
-    />
+  const listDrawing = useMemo(
+    () => ({ count, renderRow, tableId, columns, rowHref, onRowPress }),
+    [count, renderRow, tableId, columns, rowHref, onRowPress],
   );
 
   // Read while rendering: a query reports changes only to the fields that a render has read.
   const canLoadMore = query.hasNextPage && !query.isFetching && !query.isError && !drawn.areLeaving;
 
   return (
-    <FlatList
-      strictMode
-      data={rows}
-      renderItem={renderItem}
-      initialNumToRender={SCREENFUL}
-      {...PACE}
-      windowSize={5}
-      onEndReached={canLoadMore ? () => query.fetchNextPage() : undefined}
-      onEndReachedThreshold={2}
-      onViewableItemsChanged={onRowsInView}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-      style={{ marginHorizontal: -GUTTER }}
-      contentContainerStyle={{ ...STACK, paddingHorizontal: GUTTER, paddingBottom: endSpace }}
-      ListHeaderComponent={
-        <View className="pt-1">
-          {header && <View className="gap-3 pb-3">{header}</View>}
-          {hasHead && <TableHead columns={columns} tableId={tableId} rowCount={rows.length} />}
-        </View>
-      }
-      ListEmptyComponent={
-        <View>
-          <QueryView query={query}>{() => (latest.length > 0 ? <Skeleton /> : empty)}</QueryView>
-        </View>
-      }
-      ListFooterComponent={
-        <View className="gap-3 pt-3">
-          <NextPage query={query} />
-          {footer}
-        </View>
-      }
-    />
+    <ListDrawing value={listDrawing}>
+      <FlatList
+        strictMode
+        data={rows}
+        renderItem={renderListRow}
+        CellRendererComponent={ListCell}
+        initialNumToRender={SCREENFUL}
+        {...PACE}
+        windowSize={5}
+        onEndReached={canLoadMore ? () => query.fetchNextPage() : undefined}
+        onEndReachedThreshold={2}
+        onViewableItemsChanged={onRowsInView}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        style={{ marginHorizontal: -GUTTER }}
+        contentContainerStyle={{ ...STACK, paddingHorizontal: GUTTER, paddingBottom: endSpace }}
+        ListHeaderComponent={
+          <View className="pt-1">
+            {header && <View className="gap-3 pb-3">{header}</View>}
+            {tableId && count > 0 && (
+              <TableHead columns={columns} tableId={tableId} rowCount={count} />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <View>
+            <QueryView query={query}>{() => (latest.length > 0 ? <Skeleton /> : empty)}</QueryView>
+          </View>
+        }
+        ListFooterComponent={
+          <View className="gap-3 pt-3">
+            <NextPage query={query} />
+            {footer}
+          </View>
+        }
+      />
+    </ListDrawing>
   );
 }
