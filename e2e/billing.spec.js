@@ -2,7 +2,7 @@ import { recordCash, startTransfer, validToOf } from '../packages/api/test/suppo
 import { expect, expectAccessible, test } from './support/journey.js';
 import { press, shown } from './support/locators.js';
 
-const LAPTOP = { viewport: { width: 1280, height: 800 }, isMobile: false };
+const LAPTOP = { viewport: { width: 1280, height: 800 } };
 
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 const payLink = (page) => page.getByRole('link', { name: 'Pay', exact: true });

@@ -34,8 +34,7 @@ test('axe finds nothing on any screen, and the console stays clean', async ({
     for (const screen of SCREEN_LIST.filter((listed) => listed.role === role)) {
       await test.step(screen.name, async () => {
         await guide.show(screen);
-        // Which button happens to be scrolled halfway under the tab bar changes with the date.
-        await expectAccessible(page, { except: /^target-size.*partially obscured/s });
+        await expectAccessible(page);
       });
     }
     await page.close();

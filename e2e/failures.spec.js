@@ -115,8 +115,10 @@ test('a connection that carries nothing is offline until the API answers', async
   let isDead = true;
   await page.route(EVERY_REQUEST, (route) => isDead || route.continue());
   await page.routeWebSocket(/socket\.io/, (socket) => isDead || socket.connectToServer());
-  await page.goto('/settings');
-  await expect(offlineBar(page)).toBeVisible({ timeout: 30_000 });
+  await page.clock.install();
+  await Promise.all([page.waitForRequest(EVERY_REQUEST), page.goto('/settings')]);
+  await page.clock.runFor(15_000);
+  await expect(offlineBar(page)).toBeVisible();
 
   await typeNewName(page, 'Ana Popescu');
   await page.getByRole('button', { name: 'Save' }).click();

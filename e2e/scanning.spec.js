@@ -8,6 +8,9 @@ import { expect, expectAccessible, test } from './support/journey.js';
 
 const FOOTAGE = join(tmpdir(), `ograda-camera-${process.pid}.mjpeg`);
 
+// One after the other, so that they share the browser that has a camera.
+test.describe.configure({ mode: 'default' });
+
 test.use({
   launchOptions: chromiumOptions([
     '--use-fake-device-for-media-stream',

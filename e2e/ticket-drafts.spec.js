@@ -92,10 +92,10 @@ test('a connection that carries nothing counts as none', async ({ api, open }) =
   const { admin, page } = await openTickets({ api, open });
   let isDead = true;
   await page.route(API, (route) => isDead || route.continue());
-  await sendTicketWithPhoto(page, 'Light out');
-  await expect(draftRow(page, 'Light out')).toContainText('Waiting for a connection', {
-    timeout: 30_000,
-  });
+  await page.clock.install();
+  await Promise.all([page.waitForRequest(isNewTicket), sendTicketWithPhoto(page, 'Light out')]);
+  await page.clock.runFor(15_000);
+  await expect(draftRow(page, 'Light out')).toContainText('Waiting for a connection');
 
   isDead = false;
   await expect(page.getByRole('link', { name: 'Light out' })).toBeVisible();

@@ -1,8 +1,9 @@
 import { test as base, expect } from '@playwright/test';
-import axe from 'axe-core';
+import { createDevices } from './devices.js';
 import { startStack } from './stack.js';
 
 export { expect };
+export { expectAccessible } from './accessibility.js';
 
 export const test = base.extend({
   stack: [
@@ -14,6 +15,8 @@ export const test = base.extend({
     },
     { scope: 'worker' },
   ],
+
+  devices: [({ browser }, use) => use(createDevices(browser)), { scope: 'worker' }],
 
   baseURL: ({ stack }, use) => use(stack.appUrl),
 
@@ -35,37 +38,35 @@ export const test = base.extend({
     expect(unexpected, 'errors in the browser').toEqual([]);
   },
 
-  async context({ context, errors }, use) {
-    await use(watched(context, errors));
-  },
-
   /**
    * `open(person, path, options)` is a page on a device of its own, signed in unless `person` is
    * null. The options are Playwright's for a context, and `view`: `admin` or `resident`.
    */
-  async open({ browser, baseURL, errors }, use) {
-    const devices = [];
+  async open({ devices, viewport, errors }, use) {
+    const lent = [];
     await use(async (person, path = '/', { view, ...options } = {}) => {
-      const origins = person ? [{ origin: baseURL, localStorage: storageOf(person, view) }] : [];
-      const device = await browser.newContext({
-        storageState: { cookies: [], origins },
-        ...options,
-      });
-      devices.push(watched(device, errors));
-      const page = await device.newPage();
+      const page = await devices.lend({ viewport, ...options });
+      lent.push({ page, stopWatching: watch(page.context(), errors) });
+      if (person) await page.evaluate(store, storageOf(person, view));
       await page.goto(path);
       return page;
     });
-    await Promise.all(devices.map((device) => device.close()));
+    for (const { stopWatching } of lent) stopWatching();
+    await Promise.all(lent.map(({ page }) => devices.takeBack(page)));
   },
 });
 
-const watched = (context, errors) =>
-  context
-    .on('weberror', (thrown) => errors.note(thrown.error().stack || thrown.error().message))
-    .on('console', (message) => {
-      if (message.type() === 'error') errors.note(`${message.text()} ${message.location().url}`);
-    });
+/** Notes what a device's pages throw or log as an error, until the function returned is called. */
+function watch(device, errors) {
+  const onThrow = (thrown) => errors.note(thrown.error().stack || thrown.error().message);
+  const onLog = (message) => {
+    if (message.type() === 'error') errors.note(`${message.text()} ${message.location().url}`);
+  };
+  device.on('weberror', onThrow).on('console', onLog);
+  return () => device.off('weberror', onThrow).off('console', onLog);
+}
+
+const store = (items) => items.forEach(({ name, value }) => localStorage.setItem(name, value));
 
 /** What the app keeps in a browser once `person` has signed in, and picked a view. */
 export function storageOf({ token, associationId, id, email, name, phone, locale }, view) {
@@ -74,23 +75,4 @@ export function storageOf({ token, associationId, id, email, name, phone, locale
     ...(view && { [`ograda.choice.${id}`]: { associationId, view } }),
   };
   return Object.entries(kept).map(([key, value]) => ({ name: key, value: JSON.stringify(value) }));
-}
-
-/** Fails on anything that axe finds against WCAG 2.2 AA in what the page now shows. */
-export async function expectAccessible(page, { except } = {}) {
-  if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
-  const violations = await page.evaluate(
-    async (options) => (await window.axe.run(options)).violations,
-    {
-      runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
-      resultTypes: ['violations'],
-    },
-  );
-  const findings = violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
-  );
-  expect(
-    findings.filter((finding) => !except?.test(finding)),
-    'accessibility',
-  ).toEqual([]);
 }

@@ -4,6 +4,11 @@ import files from '@fastify/static';
 import Fastify from 'fastify';
 import { WEB_BUNDLE } from './build-web.js';
 
+/** A page on the app's origin in which the app does not run. */
+export const BLANK_PAGE = '/blank.html';
+
+const HASHED = /^\/(_expo|assets)\//;
+
 /**
  * Serves the app as deploy/Caddyfile does, and under its content security policy, so that a
  * journey fails if the policy would break that screen in production.
@@ -18,6 +23,10 @@ export async function startWebServer({ port, apiUrl, bundle = WEB_BUNDLE }) {
   });
   server.register(proxy, { prefix: '/api', upstream: apiUrl, websocket: true });
   server.register(files, { root: bundle });
+  server.addHook('onSend', async ({ url }, reply) => {
+    if (HASHED.test(url)) reply.header('cache-control', 'public, max-age=31536000, immutable');
+  });
+  server.get(BLANK_PAGE, (request, reply) => reply.type('text/html').send('<!doctype html>'));
   server.setNotFoundHandler((request, reply) => reply.sendFile('index.html'));
   await server.listen({ host: '127.0.0.1', port });
   return server;
