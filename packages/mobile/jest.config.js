@@ -2,11 +2,11 @@ const path = require('node:path');
 
 // Babel takes most of a cold run, so it reads only the packages that Node cannot run as they are.
 const UNTRANSPILED = [
-  'react-native/',
+  'react-native/(?!Libraries/Renderer/implementations)',
   'react-native-(css-interop/dist/doctor|otp-textinput|qrcode-svg|toast-message)',
   'react-native-[^/]+/(src|jest)',
   '@react-native',
-  'expo(?!-router/build)',
+  'expo(?!-router/build|/virtual/streams)',
   '@expo',
   'standard-navigation',
 ];
@@ -23,6 +23,13 @@ const projectFor = (platform) => ({
     // The router's toolbars, which the app does not draw, would take a third of each file's time.
     '^@expo/ui/': '<rootDir>/test/support/nothing.js',
     '^lucide-react-native/icons/(.*)': path.join(LUCIDE_FOR_NODE, '$1'),
+  },
+  // Told the phone's engine, as Metro tells it, Babel leaves modern syntax as it is.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' } },
+    ],
   },
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
 });
