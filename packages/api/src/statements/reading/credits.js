@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { detect } from 'chardet';
 import { fileTypeFromBuffer } from 'file-type';
 import { digestOf } from '../../lib/secrets.js';
@@ -31,13 +32,15 @@ const PAYER_IN_TEXT =
 const readXlsx = async (bytes, today) => (await import('./xlsx.js')).readXlsx(bytes, today);
 const readCamt = async (text) => (await import('./camt.js')).readCamt(text);
 
+const encodingOf = (bytes) => (isUtf8(bytes) ? 'utf-8' : detect(bytes));
+
 async function readTransactions(bytes, today) {
   const type = await unlessDamaged(() => fileTypeFromBuffer(bytes));
   if (type?.ext === 'cfb') throw unreadable('old_excel');
   if (/^(xlsx|xlsm|zip)$/.test(type?.ext)) return readXlsx(bytes, today);
   if (/^(image|application\/(?!xml))/.test(type?.mime)) throw unreadable('unknown_format');
 
-  const decoded = await unlessDamaged(() => new TextDecoder(detect(bytes)).decode(bytes));
+  const decoded = await unlessDamaged(() => new TextDecoder(encodingOf(bytes)).decode(bytes));
   const text = decoded.replace(/\r\n?/g, '\n');
   if (text.trim() === '') throw unreadable('empty');
   if (text.trimStart().startsWith('<')) {
