@@ -1,14 +1,16 @@
 import { fork } from 'node:child_process';
 import pLimit from 'p-limit';
-import { MINUTE } from '../lib/clock.js';
+import { SECOND } from '../lib/clock.js';
 import { refuseAsUnavailable } from '../lib/refusal.js';
 import { packOutcome, unpackOutcome } from './outcomes.js';
 
 // A process keeps most of the memory that decoding a file once took, and dies with a decoder that
 // crashes. So files are decoded in a process beside the API's, which ends when it is left idle.
 
+export const IDLE_MS = 15 * SECOND;
+
 /** Gives a function that has `script` perform a task, one at a time. */
-export function createSideProcess(script, { idleMs = MINUTE } = {}) {
+export function createSideProcess(script, { idleMs = IDLE_MS } = {}) {
   const oneAtATime = pLimit(1);
   let child, awaited, idle;
 
@@ -16,8 +18,8 @@ export function createSideProcess(script, { idleMs = MINUTE } = {}) {
     const started = fork(script, {
       execArgv: [],
       serialization: 'advanced',
-      // glibc gives each thread a heap of its own, and each would grow to hold a picture.
-      env: { ...process.env, UV_THREADPOOL_SIZE: '1' },
+      // Otherwise glibc gives each thread a heap of its own, and each grows to hold a picture.
+      env: { ...process.env, MALLOC_ARENA_MAX: '1' },
     });
     function lose(cause) {
       if (child !== started) return;
