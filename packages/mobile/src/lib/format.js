@@ -50,10 +50,17 @@ export function formatDaysAgo(when) {
   return count > 1 && count <= 30 ? i18n.t('time.daysAgo', { count }) : formatNearDay(when);
 }
 
+// Making a format takes far longer than using one.
+const numberFormats = {};
+const numberFormat = (language, minimumFractionDigits) =>
+  (numberFormats[language + minimumFractionDigits] ??= new Intl.NumberFormat(language, {
+    minimumFractionDigits,
+  }));
+
 /** "50 RON", "1.047,90 RON" */
 export function formatRon(amount) {
-  const minimumFractionDigits = Number.isInteger(amount) ? 0 : 2;
-  return `${amount.toLocaleString(i18n.language, { minimumFractionDigits })}\u00a0RON`;
+  const decimals = Number.isInteger(amount) ? 0 : 2;
+  return `${numberFormat(i18n.language, decimals).format(amount)}\u00a0RON`;
 }
 
 /** "Admin · Ap. 17", leaving out what is missing. */
