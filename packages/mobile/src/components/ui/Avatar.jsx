@@ -1,5 +1,6 @@
 import { useIsCramped } from '../use-cramped';
 import { Box } from './Box';
+import { Circle } from './Circle';
 import { Text } from './Text';
 
 function initials(name) {
@@ -10,13 +11,12 @@ function initials(name) {
 /** Decoration, which gives way to the words where they need its room. */
 export function Avatar({ name, large }) {
   if (useIsCramped()) return null;
-  const size = large ? 'h-16 w-16' : 'h-11 w-11';
   return (
-    <Box aria-hidden className={`items-center justify-center rounded-full bg-accent-soft ${size}`}>
+    <Circle large={large} fill="bg-accent-soft">
       <Text variant={large ? 'heading' : 'strong'} tone="accent" allowFontScaling={false}>
         {initials(name)}
       </Text>
-    </Box>
+    </Circle>
   );
 }
 

@@ -1,5 +1,6 @@
 import { useColors } from '../../theme';
 import { Box } from './Box';
+import { Circle } from './Circle';
 import { Surface, useTone } from './surface';
 import { FILLS } from './tones';
 
@@ -15,12 +16,11 @@ export function Icon({ icon: Glyph, tone = 'ink', size = 20 }) {
 
 export function IconCircle({ icon, tone = 'neutral', large }) {
   const [fill, ink] = FILLS[tone];
-  const size = large ? 'h-16 w-16' : 'h-11 w-11';
   return (
-    <Box className={`items-center justify-center rounded-full ${size} ${fill}`}>
+    <Circle large={large} fill={fill}>
       <Surface value="card">
         <Icon icon={icon} tone={ink} size={large ? 28 : 20} />
       </Surface>
-    </Box>
+    </Circle>
   );
 }
