@@ -21,7 +21,7 @@ test('axe finds nothing on any screen, and the console stays clean', async ({
   open,
   errors,
 }) => {
-  test.slow();
+  test.setTimeout(SCREEN_LIST.length * 8000);
   // The draft is written offline.
   errors.allow(/net::ERR_INTERNET_DISCONNECTED/);
   expect(unlistedRoutes(), 'route files that e2e/screens/list.js leaves out').toEqual([]);
