@@ -10,8 +10,8 @@ const isUntouched = () =>
 async function wipe(page) {
   if (page.isClosed()) return false;
   const device = page.context();
+  for (const tab of device.pages()) if (tab !== page) await tab.close();
   await Promise.all([
-    ...device.pages().map((tab) => tab === page || tab.close()),
     ...[page, device].map((routed) => routed.unrouteAll({ behavior: 'ignoreErrors' })),
     device.setOffline(false),
     device.setGeolocation(null),
