@@ -114,9 +114,14 @@ test('a connection that carries nothing is offline until the API answers', async
   const page = await usedDevice(api, open);
   let isDead = true;
   await page.route(EVERY_REQUEST, (route) => isDead || route.continue());
-  await page.routeWebSocket(/socket\.io/, (socket) => isDead || socket.connectToServer());
+  let sockets = 0;
+  await page.routeWebSocket(/socket\.io/, (socket) => {
+    sockets += 1;
+    if (!isDead) socket.connectToServer();
+  });
   await page.clock.install();
-  await Promise.all([page.waitForRequest(EVERY_REQUEST), page.goto('/settings')]);
+  await page.goto('/settings');
+  await expect.poll(() => sockets).toBeGreaterThan(0);
   await page.clock.runFor(15_000);
   await expect(offlineBar(page)).toBeVisible();
 
