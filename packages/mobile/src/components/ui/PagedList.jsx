@@ -15,8 +15,13 @@ const NO_ROWS = [];
 
 // A browser draws rows on the thread that also answers keys, so it takes fewer and more often.
 const PACE = Platform.select({
-  web: { maxToRenderPerBatch: 2, updateCellsBatchingPeriod: 4, scrollEventThrottle: 8 },
-  default: { maxToRenderPerBatch: 4 },
+  web: {
+    windowSize: 3,
+    maxToRenderPerBatch: 2,
+    updateCellsBatchingPeriod: 4,
+    scrollEventThrottle: 8,
+  },
+  default: { windowSize: 5, maxToRenderPerBatch: 4 },
 });
 
 // As a flex box, it would lay all its rows out again whenever one is added.
@@ -81,7 +86,6 @@ export function PagedList({ query, items, empty, header, footer, ...drawing }) {
         CellRendererComponent={ListCell}
         initialNumToRender={SCREENFUL}
         {...PACE}
-        windowSize={5}
         onEndReached={canLoadMore ? () => query.fetchNextPage() : undefined}
         onEndReachedThreshold={2}
         onViewableItemsChanged={onRowsInView}
