@@ -79,6 +79,10 @@ test('each filter holds whom it should, with its count and the reason to call', 
     assert.equal(members[filter], expected[filter].length, filter);
   }
   assert.equal(members.all, 7);
+  for (const listed of (await list(admin, {})).items) {
+    const alone = await admin.read(`/memberships/${listed.id}`);
+    assert.deepEqual(alone, { ...listed, flatmates: alone.flatmates });
+  }
   assert.deepEqual(
     (await list(admin, { filter: 'needs_contact' })).items.map((row) => row.contactReasons),
     [['subscription_expired'], ['plate_not_recognised'], ['pending_long']],

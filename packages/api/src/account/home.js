@@ -2,6 +2,7 @@ import { RECENT_ANNOUNCEMENT_JSON } from '../announcements/sql.js';
 import { associationJsonSql } from '../associations/queries.js';
 import { WAITING_JSON } from '../associations/summary.js';
 import { pendingTransferIdSql } from '../billing/sql.js';
+import { jsonSql } from '../lib/json-sql.js';
 import { jsonPageOf } from '../lib/paging.js';
 import { MEMBERSHIP_FIELDS } from '../members/directory.js';
 import { WAITING_MOVE_REQUEST_JSON } from '../move-requests/sql.js';
@@ -29,11 +30,16 @@ const HOME_JSON = `json_build_object(
     select code from invite_codes where association_id = m.association_id and active) end,
   'waiting', case when m.role = 'admin' then ${WAITING_JSON} end)`;
 
+const OWN_MEMBERSHIP_JSON = jsonSql({
+  ...MEMBERSHIP_FIELDS,
+  association: associationJsonSql(`m.status = 'pending'`),
+  home: HOME_JSON,
+});
+
 /** A user's live memberships, each with all that Home shows for it. */
 export async function listHomes(db, now, userId, { cursor, limit }) {
   const rows = await db.rows(
-    `select m.seq as cursor, json_build_object(${MEMBERSHIP_FIELDS},
-       'association', ${associationJsonSql(`m.status = 'pending'`)}, 'home', ${HOME_JSON}) as item
+    `select m.seq as cursor, ${OWN_MEMBERSHIP_JSON} as item
      from memberships m
      join associations a on a.id = m.association_id
      left join subscriptions s on s.membership_id = m.id

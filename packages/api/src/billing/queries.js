@@ -1,38 +1,54 @@
 import { ROMANIAN_TIME } from '@ograda/shared/associations';
 import { PENDING_DAYS } from '@ograda/shared/billing';
 import { NOW, TODAY } from '../lib/clock.js';
+import { jsonSql, jsonTextSql, plain, plainOrNull } from '../lib/json-sql.js';
 import { jsonPageOf } from '../lib/paging.js';
 
 /** Stores sell fixed products, so each is named by its amount in bani. */
 const PRODUCT_ID = `
   case when p.method in ('card', 'wallet') then 'parking.' || (p.amount_ron * 100)::bigint end`;
 
-const PAYMENT_FIELDS = `
-  'id', p.id, 'associationId', p.association_id, 'membershipId', p.membership_id,
-  'payerName', payer.name, 'unitLabel', payer.unit_label, 'unitCount', p.unit_count,
-  'amountRon', p.amount_ron, 'months', p.months, 'method', p.method, 'productId', ${PRODUCT_ID},
-  'reference', p.reference, 'iban', p.iban, 'status', p.status, 'failure', p.failure,
-  'reason', p.reason, 'createdAt', iso(p.created_at), 'settledAt', iso(p.settled_at),
-  'reversedAt', iso(p.reversed_at),
-  'expiresAt', case when p.status = 'pending' then iso(p.created_at + interval '${PENDING_DAYS} days') end`;
+const PAYMENT_FIELDS = {
+  id: plain('p.id'),
+  associationId: plain('p.association_id'),
+  membershipId: plainOrNull('p.membership_id'),
+  payerName: 'payer.name',
+  unitLabel: 'payer.unit_label',
+  unitCount: 'p.unit_count',
+  amountRon: 'p.amount_ron',
+  months: 'p.months',
+  method: plain('p.method'),
+  productId: PRODUCT_ID,
+  reference: 'p.reference',
+  iban: 'p.iban',
+  status: plain('p.status'),
+  failure: plainOrNull('p.failure'),
+  reason: 'p.reason',
+  createdAt: plain('iso(p.created_at)'),
+  settledAt: plainOrNull('iso(p.settled_at)'),
+  reversedAt: plainOrNull('iso(p.reversed_at)'),
+  expiresAt: `case when p.status = 'pending' then iso(p.created_at + interval '${PENDING_DAYS} days') end`,
+};
+
+const PAYMENT_JSON = jsonSql({
+  ...PAYMENT_FIELDS,
+  paidOn: 'romanian_date(p.settled_at)',
+  beneficiary: '(select name from associations where id = p.association_id)',
+  unitLabels: 'array(select unit_label from payment_units where payment_id = p.id order by place)',
+});
+
+const LISTED_PAYMENT = jsonTextSql(PAYMENT_FIELDS);
 
 const PAYMENTS = `payments p left join lateral (
   select (select name from users where id = m.user_id), m.unit_label
   from memberships m where m.id = p.membership_id limit 1) payer on true`;
 
 export const readPayment = (db, id) =>
-  db.value(
-    `select json_build_object(${PAYMENT_FIELDS},
-       'paidOn', romanian_date(p.settled_at),
-       'beneficiary', (select name from associations where id = p.association_id),
-       'unitLabels', array(select unit_label from payment_units where payment_id = p.id order by place))
-     from ${PAYMENTS} where p.id = $1`,
-    [id],
-  );
+  db.value(`select ${PAYMENT_JSON} from ${PAYMENTS} where p.id = $1`, [id]);
 
 async function listPayments(db, condition, id, { cursor, limit }) {
   const rows = await db.rows(
-    `select json_build_object(${PAYMENT_FIELDS}) as item, p.seq as cursor from ${PAYMENTS}
+    `select ${LISTED_PAYMENT} as item, p.seq as cursor from ${PAYMENTS}
      where ${condition} and p.seq < $2 order by p.seq desc limit $3`,
     [id, cursor, limit + 1],
   );

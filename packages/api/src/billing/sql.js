@@ -1,4 +1,5 @@
 import { TODAY } from '../lib/clock.js';
+import { plain, plainOrNull } from '../lib/json-sql.js';
 
 export const SUBSCRIPTION_IS = {
   active: `s.valid_to >= ${TODAY}`,
@@ -10,9 +11,14 @@ export const SUBSCRIPTION_STATUS = `
   case when ${SUBSCRIPTION_IS.active} then 'active'
     when ${SUBSCRIPTION_IS.expired} then 'expired' else 'none' end`;
 
-export const SUBSCRIPTION_JSON = `json_build_object(
-  'id', s.id, 'membershipId', m.id, 'paidBy', s.paid_by,
-  'validFrom', s.valid_from, 'validTo', s.valid_to, 'status', ${SUBSCRIPTION_STATUS})`;
+export const SUBSCRIPTION_FIELDS = {
+  id: plainOrNull('s.id'),
+  membershipId: plain('m.id'),
+  paidBy: plainOrNull('s.paid_by'),
+  validFrom: plainOrNull('s.valid_from'),
+  validTo: plainOrNull('s.valid_to'),
+  status: plain(SUBSCRIPTION_STATUS),
+};
 
 /** Whether `payments p` is a transfer that waits for an admin. */
 export const TRANSFER_WAITS = `(p.status = 'pending' and p.method = 'transfer')`;

@@ -1,8 +1,11 @@
 import { TODAY } from '../lib/clock.js';
+import { jsonSql } from '../lib/json-sql.js';
 import { listCountingPayments } from './counting.js';
 import { NOTICE_DAYS } from './expiry.js';
-import { SUBSCRIPTION_JSON } from './sql.js';
+import { SUBSCRIPTION_FIELDS } from './sql.js';
 import { replayPayments } from './validity.js';
+
+const SUBSCRIPTION_JSON = jsonSql(SUBSCRIPTION_FIELDS);
 
 export const readSubscription = (db, now, membershipId) =>
   db.value(

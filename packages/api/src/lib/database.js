@@ -20,6 +20,7 @@ const SESSION_SETTINGS = [
   'random_page_cost=1.1',
   'jit=off',
   'timezone=UTC',
+  'datestyle=ISO',
 ];
 
 // The SQLSTATE classes for a lost connection, a deadlock, exhausted resources and a shutdown.

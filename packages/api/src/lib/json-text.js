@@ -4,6 +4,10 @@ export class JsonText {
     this.text = text;
   }
 
+  toString() {
+    return this.text;
+  }
+
   toJSON() {
     return JSON.parse(this.text);
   }

@@ -18,8 +18,8 @@ export const pageOf = (rows, limit, toItem, writeCursor = String) => ({
   next: rows.length > limit ? writeCursor(rows[limit - 1].cursor) : null,
 });
 
-/** The same, for rows whose `item` PostgreSQL has built as JSON. */
+/** The same, for rows whose `item` PostgreSQL has built as JSON, or as its text. */
 export function jsonPageOf(rows, limit, writeCursor) {
-  const { items, next } = pageOf(rows, limit, (row) => row.item.text, writeCursor);
+  const { items, next } = pageOf(rows, limit, (row) => row.item, writeCursor);
   return new JsonText(`{"items":[${items.join()}],"next":${JSON.stringify(next)}}`);
 }

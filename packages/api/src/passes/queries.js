@@ -2,7 +2,7 @@ import { NOW } from '../lib/clock.js';
 import { jsonPageOf } from '../lib/paging.js';
 import { matchesAllWordsSql, readMemberSearch } from '../lib/search.js';
 import { ANY_OWN_MEMBERSHIP } from '../lib/sql.js';
-import { PASS_CONDITIONS, PASS_END, PASS_JSON } from './sql.js';
+import { LISTED_PASS, PASS_CONDITIONS, PASS_END, PASS_JSON } from './sql.js';
 
 export const readPass = (db, now, id) =>
   db.value(`select ${PASS_JSON} from passes p where p.id = $2`, [now, id]);
@@ -22,7 +22,7 @@ export async function listPasses(db, now, whose, { filter, q, cursor, limit }) {
   // Open passes are few: `+ 0` has them found by their end, not by a walk through all history.
   const order = filter && filter !== 'ended' ? 'p.seq + 0' : 'p.seq';
   const rows = await db.rows(
-    `select ${PASS_JSON} as item, p.seq as cursor from passes p
+    `select ${LISTED_PASS} as item, p.seq as cursor from passes p
      where p.id = any(array(
        select id from passes p
        where ${membershipId ? 'p.membership_id' : 'p.association_id'} = $2 and ${order} < $3

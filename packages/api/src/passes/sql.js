@@ -1,5 +1,6 @@
 import { passGateStateSql } from '../gate/sql.js';
 import { NOW } from '../lib/clock.js';
+import { jsonSql, jsonTextSql, plain, plainOrNull } from '../lib/json-sql.js';
 
 // All of these read `passes p`.
 
@@ -21,19 +22,30 @@ export const PASS_STATUS = `case
 /** When the pass ended, or will. */
 export const PASS_END = 'coalesce(p.revoked_at, p.ends_at)';
 
+const PASS_FIELDS = {
+  id: plain('p.id'),
+  associationId: plain('p.association_id'),
+  membershipId: plain('p.membership_id'),
+  issuerId: plain('issuer.id'),
+  issuer: { name: 'issuer.name', unitLabel: 'host.unit_label' },
+  plate: 'p.plate',
+  guestName: 'p.guest_name',
+  startsAt: plain('iso(p.starts_at)'),
+  endsAt: plain('iso(p.ends_at)'),
+  status: plain(PASS_STATUS),
+  revokedAt: plainOrNull('iso(p.revoked_at)'),
+  revokedBy: `case p.revoked_by = issuer.id when true then 'issuer' when false then 'admin' end`,
+  gateState: passGateStateSql('p'),
+  createdAt: plain('iso(p.created_at)'),
+};
+
 /** `passes p`, as the API answers it. */
-export const PASS_JSON = `(
-  select json_build_object(
-    'id', p.id, 'associationId', p.association_id, 'membershipId', p.membership_id,
-    'issuerId', issuer.id,
-    'issuer', json_build_object('name', issuer.name, 'unitLabel', host.unit_label),
-    'plate', p.plate, 'guestName', p.guest_name,
-    'startsAt', iso(p.starts_at), 'endsAt', iso(p.ends_at), 'status', ${PASS_STATUS},
-    'revokedAt', iso(p.revoked_at),
-    'revokedBy', case p.revoked_by = issuer.id when true then 'issuer' when false then 'admin' end,
-    'gateState', ${passGateStateSql('p')}, 'createdAt', iso(p.created_at))
-  from memberships host join users issuer on issuer.id = host.user_id
-  where host.id = p.membership_id)`;
+export const [PASS_JSON, LISTED_PASS] = [jsonSql, jsonTextSql].map(
+  (sqlFor) => `(
+    select ${sqlFor(PASS_FIELDS)}
+    from memberships host join users issuer on issuer.id = host.user_id
+    where host.id = p.membership_id)`,
+);
 
 /** How many open passes `memberships m` has, and their hours. */
 export const OPEN_PASSES_JSON = `(

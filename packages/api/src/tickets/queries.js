@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { TICKET_STATUSES } from '@ograda/shared/tickets';
 import { NOW, TODAY } from '../lib/clock.js';
+import { jsonSql, jsonTextSql, plain } from '../lib/json-sql.js';
 import { jsonPageOf } from '../lib/paging.js';
 import { countTicketsSql, unreadRepliesSql } from './sql.js';
 
@@ -12,23 +13,32 @@ const photoPaths = (query = '') => `array(
   from generate_subscripts(t.photo_paths, 1) number)`;
 
 // $2 is the reader.
-const TICKET_JSON = `json_build_object(
-  'id', t.id, 'associationId', t.association_id, 'membershipId', t.membership_id,
-  'authorId', t.author_id,
-  'author', (
+const TICKET_FIELDS = {
+  id: plain('t.id'),
+  associationId: plain('t.association_id'),
+  membershipId: plain('t.membership_id'),
+  authorId: plain('t.author_id'),
+  author: `(
     select json_build_object('name', u.name,
       'unitLabel', (select unit_label from memberships where id = t.membership_id),
       'phone', (
         select u.phone from memberships
         where user_id = u.id and association_id = t.association_id and live))
-    from users u where u.id = t.author_id),
-  'title', t.title, 'description', t.description,
-  'photoPaths', ${photoPaths()}, 'thumbnailPaths', ${photoPaths('?size=small')},
-  'lat', t.lat, 'lng', t.lng, 'status', t.status,
-  'daysToAnswer',
-    case when t.unanswered then romanian_date(t.created_at) + ${DAYS_TO_ANSWER} - ${TODAY} end,
-  'hasUnreadReply', t.id in (${unreadRepliesSql('$2')}),
-  'createdAt', iso(t.created_at))`;
+    from users u where u.id = t.author_id)`,
+  title: 't.title',
+  description: 't.description',
+  photoPaths: photoPaths(),
+  thumbnailPaths: photoPaths('?size=small'),
+  lat: 't.lat',
+  lng: 't.lng',
+  status: plain('t.status'),
+  daysToAnswer: `case when t.unanswered then romanian_date(t.created_at) + ${DAYS_TO_ANSWER} - ${TODAY} end`,
+  hasUnreadReply: `t.id in (${unreadRepliesSql('$2')})`,
+  createdAt: plain('iso(t.created_at)'),
+};
+
+const TICKET_JSON = jsonSql(TICKET_FIELDS);
+const LISTED_TICKET = jsonTextSql(TICKET_FIELDS);
 
 const FILTERS = {
   ...Object.fromEntries(TICKET_STATUSES.map((status) => [status, `t.status = '${status}'`])),
@@ -41,7 +51,7 @@ export const readTicket = (db, now, { userId }, id) =>
 export async function listTickets(db, now, { userId }, associationId, query) {
   const { onlyOwn, status, cursor, limit } = query;
   const rows = await db.rows(
-    `select ${TICKET_JSON} as item, t.seq as cursor from tickets t
+    `select ${LISTED_TICKET} as item, t.seq as cursor from tickets t
      where t.association_id = $3 and t.seq < $4
        and ${onlyOwn ? 't.author_id = $2' : true} and ${FILTERS[status] ?? true}
      order by t.seq desc limit $5`,
