@@ -1,7 +1,17 @@
 import { onlineManager } from '@tanstack/react-query';
 import { handOverPage } from '../src/lib/device-files';
 import { queryClient } from '../src/lib/query-client';
-import { act, aMembership, fireEvent, openApp, refusal, screen, settle } from './support/app';
+import {
+  act,
+  aMembership,
+  answerRequests,
+  fireEvent,
+  openApp,
+  pageOf,
+  refusal,
+  screen,
+  settle,
+} from './support/app';
 
 jest.mock('../src/lib/device-files', () => ({
   ...jest.requireActual('../src/lib/device-files'),
@@ -26,6 +36,14 @@ const PAYMENT = {
   method: 'card',
   productId: 'parking.5000',
   unitLabels: [],
+};
+const TRANSFER = {
+  ...PAYMENT,
+  productId: null,
+  status: 'pending',
+  reference: 'OG7K2M9QXA',
+  iban: 'RO49AAAA1B31007593840000',
+  expiresAt: '2031-03-24T10:00:00Z',
 };
 
 const aGateway = (start) => ({ start: jest.fn(start), onPurchase: () => () => {} });
@@ -122,6 +140,38 @@ describe('Pay, seen before', () => {
 
   test('pays nothing while the price cannot be read', async () => {
     expect(writesIn(await payFromSavedQuote(refusal(503, 'unavailable')))).toEqual([]);
+  });
+});
+
+describe('an order that got no answer, tried again when the quote has changed', () => {
+  async function payAndRetry({ hasArrived }) {
+    const app = await openPay(undefined);
+    const answers = {
+      'GET /me/memberships': pageOf(aMembership()),
+      'POST /payments': () => (answers[QUOTING] = refusal(504, 'unavailable')),
+      [QUOTING]: QUOTE,
+    };
+    const requests = answerRequests(answers);
+    await press(/transfer/i);
+    await settle(2000);
+
+    const { body } = writesIn(requests)[0];
+    const change = hasArrived ? { pendingTransferId: body.id } : { amountRon: 60 };
+    answers[QUOTING] = { ...QUOTE, ...change };
+    if (hasArrived) answers[`GET /payments/${body.id}`] = { ...TRANSFER, ...body };
+    await press(/transfer/i);
+    expect(writesIn(requests)).toHaveLength(1);
+    return { id: body.id, pathname: app.pathname() };
+  }
+
+  test('is taken up if it had arrived', async () => {
+    const { id, pathname } = await payAndRetry({ hasArrived: true });
+    expect(pathname).toBe(`/payments/${id}`);
+  });
+
+  test('is not sent at the new price if it had not', async () => {
+    await payAndRetry({ hasArrived: false });
+    expect(screen.getByText(/The amount or the terms have changed/)).toBeOnTheScreen();
   });
 });
 

@@ -1,7 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { api } from '../../lib/api';
 import { reportCrash } from '../../lib/crash-reports';
-import { AppError } from '../../lib/errors';
+import { AppError, isWithheld } from '../../lib/errors';
 import { queryClient, refreshEntities } from '../../lib/query-client';
 import { usePagedRead, useRead } from '../../lib/reads';
 import { shareApiFile } from '../../lib/share';
@@ -39,17 +39,24 @@ export const useQuote = ({ associationId, ...params }, options) =>
     ...options,
   });
 
+const findPayment = (id) =>
+  api.get(`/payments/${id}`).catch((error) => (isWithheld(error) ? null : Promise.reject(error)));
+
 /** The quote on show may be an old one, so it is read again. If it differs, nothing is ordered. */
 async function orderAsQuoted(order, fields) {
   const { associationId, method, ...params } = order;
   const path = quotePath(associationId);
   const shown = queryClient.getQueryData([path, params]);
   const fresh = await api.get(path, { params });
-  if (JSON.stringify(fresh) !== JSON.stringify(shown)) {
-    queryClient.setQueryData([path, params], fresh);
-    throw new AppError('quote_changed');
+  if (JSON.stringify(fresh) === JSON.stringify(shown)) {
+    return api.post('/payments', { ...order, ...fields });
   }
-  return api.post('/payments', { ...order, ...fields });
+
+  // What changed it may be this very order, from a try whose answer was lost.
+  const placed = await findPayment(fields.id);
+  if (placed) return placed;
+  queryClient.setQueryData([path, params], fresh);
+  throw new AppError('quote_changed');
 }
 
 // This never rejects: a retry after the store's sheet has opened could charge twice.
