@@ -1,7 +1,7 @@
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { useColorScheme } from 'react-native';
 import colors from './colors.json';
 
-const WIDE_FROM = 900;
+export { useHasLargeText, useIsCramped, useIsWide } from './room';
 
 export const FONT_FILES = {
   'Manrope-Light': require('../../assets/fonts/Manrope-Light.ttf'),
@@ -15,9 +15,3 @@ export const PRINT_COLORS = colors.light;
 
 /** The tokens as values, for a prop that takes no class. */
 export const useColors = () => (useColorScheme() === 'dark' ? colors.dark : colors.light);
-
-/** Whether there is room for a sidebar and tables, at the device's text size. */
-export function useIsWide() {
-  const { width, fontScale } = useWindowDimensions();
-  return width / Math.max(fontScale, 1) >= WIDE_FROM;
-}

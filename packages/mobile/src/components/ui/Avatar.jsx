@@ -1,4 +1,4 @@
-import { useIsCramped } from '../use-cramped';
+import { useIsCramped } from '../../theme';
 import { Box } from './Box';
 import { Circle } from './Circle';
 import { Text } from './Text';

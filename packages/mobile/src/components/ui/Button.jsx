@@ -1,6 +1,5 @@
 import { ActivityIndicator, View } from 'react-native';
-import { useColors } from '../../theme';
-import { useHasLargeText } from '../use-cramped';
+import { useColors, useHasLargeText } from '../../theme';
 import { Icon } from './Icon';
 import { useSurface } from './surface';
 import { Text } from './Text';

@@ -1,7 +1,6 @@
 import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useIsWide } from '../../theme';
-import { useHasLargeText } from '../use-cramped';
+import { useHasLargeText, useIsWide } from '../../theme';
 import { useSurface } from './surface';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useHasLargeText } from '../use-cramped';
+import { useHasLargeText } from '../../theme';
 import { Icon } from './Icon';
 import { Surface } from './surface';
 import { Text } from './Text';

@@ -1,7 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { ActivityIndicator, View } from 'react-native';
-import { useColors } from '../../theme';
-import { useHasLargeText, useIsCramped } from '../use-cramped';
+import { useColors, useHasLargeText, useIsCramped } from '../../theme';
 import { Box } from './Box';
 import { Icon, IconCircle } from './Icon';
 import { Text } from './Text';

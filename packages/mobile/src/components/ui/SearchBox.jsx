@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useHasLargeText } from '../use-cramped';
+import { useHasLargeText } from '../../theme';
 import { IconButton } from './Button';
 import { FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Text } from '../../../components/ui';
-import { useIsCramped } from '../../../components/use-cramped';
+import { useIsCramped } from '../../../theme';
 
 const COUNTED = ['active', 'subscription_valid', 'needs_contact'];
 const ROOM_FOR_THREE = 360;

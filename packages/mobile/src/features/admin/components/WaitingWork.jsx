@@ -4,8 +4,8 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Button, Row, RowGroup, Section } from '../../../components/ui';
-import { useIsCramped } from '../../../components/use-cramped';
 import { formatDaysAgo, joinFacts } from '../../../lib/format';
+import { useIsCramped } from '../../../theme';
 
 const QUEUES = [
   { name: 'documents', icon: FileCheck, href: '/admin/members?filter=pending' },

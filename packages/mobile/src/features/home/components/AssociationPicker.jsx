@@ -18,9 +18,9 @@ import {
   Text,
   Touchable,
 } from '../../../components/ui';
-import { useHasLargeText } from '../../../components/use-cramped';
 import { useMembership } from '../../../contexts/Membership';
 import { joinFacts } from '../../../lib/format';
+import { useHasLargeText } from '../../../theme';
 
 const standing = (t, { status, unitLabel }, role) =>
   joinFacts(

@@ -9,9 +9,9 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, Icon, IconCircle, Plate, Row, RowGroup, Text } from '../../../components/ui';
-import { useIsCramped } from '../../../components/use-cramped';
 import { formatDaysAgo, joinFacts } from '../../../lib/format';
 import { toastDone } from '../../../lib/toast';
+import { useIsCramped } from '../../../theme';
 import { usePromiseToMove } from '../../move-requests/api';
 import { adminLine, cardLines } from '../facts';
 

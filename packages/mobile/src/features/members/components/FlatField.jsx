@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FieldFrame, Input } from '../../../components/ui';
-import { useIsCramped } from '../../../components/use-cramped';
+import { useIsCramped } from '../../../theme';
 
 const PART_WIDTHS = { number: 'flex-[4]', block: 'flex-[3]', stair: 'flex-[3]' };
 const ROOM_FOR_THREE = 290;

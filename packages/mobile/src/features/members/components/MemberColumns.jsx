@@ -2,8 +2,8 @@ import { spacePhone } from '@ograda/shared/accounts';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CallButton, PersonCell, Plate } from '../../../components/ui';
-import { useIsCramped } from '../../../components/use-cramped';
 import { joinFacts } from '../../../lib/format';
+import { useIsCramped } from '../../../theme';
 import {
   briefReasonPills,
   memberKind,

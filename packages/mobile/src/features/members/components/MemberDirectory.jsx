@@ -15,9 +15,8 @@ import {
   Screen,
   SearchBox,
 } from '../../../components/ui';
-import { useIsCramped } from '../../../components/use-cramped';
 import { useMembership } from '../../../contexts/Membership';
-import { useIsWide } from '../../../theme';
+import { useIsCramped, useIsWide } from '../../../theme';
 import { useAssociationSummary } from '../../admin/api';
 import { shareMemberSheet, useMemberDirectory } from '../api';
 import { EnterMemberSheet } from './EnteredMember';

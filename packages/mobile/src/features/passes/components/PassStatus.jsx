@@ -4,8 +4,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Ticket from 'lucide-react-native/icons/ticket';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { PillLine, StatusPill } from '../../../components/ui';
-import { useSurface } from '../../../components/ui/surface';
+import { PillLine, StatusPill, useSurface } from '../../../components/ui';
 import { GateLabel } from '../../gate/components/GateLabel';
 
 // Green is kept for the gate's own word that it will open.

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
-import { Button, QueryView, Skeleton, Text } from '../../../components/ui';
-import { useRefreshControl } from '../../../components/ui/use-refresh';
+import { Button, QueryView, Skeleton, Text, useRefreshControl } from '../../../components/ui';
 import { useMarkSeen } from '../../notifications/use-mark-seen';
 import { useStayAtEnd } from '../use-stay-at-end';
 import { ThreadEntry } from './ThreadEntry';
