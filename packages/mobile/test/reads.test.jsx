@@ -3,6 +3,7 @@ import { render, renderHook, screen } from '@testing-library/react-native';
 import { PagedList, Text } from '../src/components/ui';
 import { queryClient, refreshEntities } from '../src/lib/query-client';
 import { usePagedRead, useRead } from '../src/lib/reads';
+import { useAged } from '../src/lib/use-aged';
 import { act, answerRequests, settle } from './support/app';
 
 jest.useFakeTimers();
@@ -33,6 +34,18 @@ test('an answer from before a change does not have the last word', async () => {
   refreshEntities(['plate']);
   await settle(1000);
   expect(result.current).toBe('recognised');
+});
+
+test('an answer that neither time nor the API has changed stays the same object', async () => {
+  const requests = answerRequests({ 'GET /homes': () => ({ items: [{ status: 'active' }] }) });
+  const copy = (home) => ({ ...home });
+  const { result } = await show(() => useAged(useRead('/homes'), copy).data);
+  const before = result.current;
+
+  refreshEntities(['all']);
+  await settle();
+  expect(requests).toHaveLength(2);
+  expect(result.current).toBe(before);
 });
 
 test('a list that was scrolled far is short again at the next visit', async () => {

@@ -1,4 +1,4 @@
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, replaceEqualDeep } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 
 const SOONEST_MS = 5000;
@@ -13,10 +13,10 @@ function ageAnswer(answer, age, { since, now }) {
     wait = Math.min(wait, waitFor(moment, now), LATEST_MS);
     return since < moment && moment <= now;
   }
-  const data = answer?.items
+  const aged = answer?.items
     ? { ...answer, items: answer.items.map((item) => age(item, hasCome)) }
     : answer && age(answer, hasCome);
-  return { data, dueAt: now + wait };
+  return { data: replaceEqualDeep(answer, aged), dueAt: now + wait };
 }
 
 /**
