@@ -1,4 +1,4 @@
-import { focusManager, QueryCache, QueryClient } from '@tanstack/react-query';
+import { focusManager, matchQuery, QueryCache, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { isTemporary } from './errors';
 import { onSessionEnd } from './session';
@@ -102,3 +102,21 @@ export function doubtMembership(membershipId) {
     .getQueriesData(OWN_MEMBERSHIPS)
     .some(([, data]) => data?.items.some(({ id }) => id === membershipId));
 }
+
+const lastMemberships = new WeakMap();
+
+const isKeptIn = (memberships) => (held) =>
+  memberships.some(({ id, role }) => id === held.id && (role === held.role || role === 'admin'));
+
+// An answer does not say by which right it was read. So when one is lost, and its screens have
+// closed, the device keeps only what is on show.
+queryClient.getQueryCache().subscribe(async ({ query }) => {
+  if (!matchQuery(OWN_MEMBERSHIPS, query) || !query.state.data) return;
+  const { items } = query.state.data;
+  const before = lastMemberships.get(query) ?? [];
+  lastMemberships.set(query, items);
+  if (before.every(isKeptIn(items))) return;
+
+  await refreshEntities([]);
+  queryClient.removeQueries({ predicate: (other) => other.getObserversCount() === 0 });
+});
