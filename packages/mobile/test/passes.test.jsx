@@ -112,6 +112,15 @@ test('a pass on show turns active when its start comes', async () => {
   expect(screen.getByText('Active')).toBeOnTheScreen();
 });
 
+test.each([
+  ['its host', USER.id, 'Not working yet – tell the administrator'],
+  ['an admin', 'user-2', 'Plate not working'],
+])('a pass that the gate refused is worded for %s', async (_, issuerId, label) => {
+  const pass = { ...PASS, issuerId, issuer: { name: 'Elena' }, gateState: 'not_recognised' };
+  await openApp('/passes/pass-1', { answers: { 'GET /passes/pass-1': pass } });
+  expect(screen.getByText(label)).toBeOnTheScreen();
+});
+
 const MINUTE = 60_000;
 const inMinutes = (count) => new Date(Date.now() + count * MINUTE).toISOString();
 const goOffline = () => act(async () => onlineManager.setOnline(false));

@@ -29,7 +29,7 @@ export function PlateRow({ plate, isOwn }) {
         />
       </View>
       <View aria-live="polite" className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1.5">
-        <GateLabel state={gateState} />
+        <GateLabel state={gateState} isOwn={isOwn} />
         {gateCheckedAt && (
           <Text variant="detail">{t('checked', { when: formatMoment(gateCheckedAt) })}</Text>
         )}

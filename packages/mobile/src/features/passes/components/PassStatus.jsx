@@ -5,6 +5,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { PillLine, StatusPill, useSurface } from '../../../components/ui';
+import { useUser } from '../../../lib/session';
 import { GateLabel } from '../../gate/components/GateLabel';
 
 // Green is kept for the gate's own word that it will open.
@@ -19,13 +20,14 @@ const LOOKS = {
 /** A pass's status and, while it is due at the gate, the gate's label. */
 export function PassStatus({ pass }) {
   const { t } = useTranslation('passes');
+  const isOwn = useUser()?.id === pass.issuerId;
   const status = pass.revokedBy === 'issuer' ? 'cancelled' : pass.status;
   // In the dark, the soft accent is the dark card's own colour.
   const standOut = useSurface() === 'night' && status === 'active' && { tone: 'brand' };
   return (
     <PillLine>
       <StatusPill {...LOOKS[status]} {...standOut} label={t(`statuses.${status}`)} />
-      {pass.gateState && <GateLabel state={pass.gateState} />}
+      {pass.gateState && <GateLabel state={pass.gateState} isOwn={isOwn} />}
     </PillLine>
   );
 }
