@@ -2,7 +2,7 @@ import { NOTIFICATION_REFS } from '@ograda/shared/notifications';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { KINDS } from '../src/features/notifications/kinds';
-import { act, aMembership, fireEvent, openApp, screen, settle } from './support/app';
+import { act, aMembership, fireEvent, openApp, screen, settle, USER } from './support/app';
 
 const NOTICE = {
   id: 'notice-1',
@@ -64,3 +64,18 @@ test('the tap that starts the app opens the item in its own association', async 
     expect.arrayContaining(['POST /notifications/notice-1/read', 'GET /associations/copou']),
   );
 });
+
+test.each(['/notifications', '/admin/history'])(
+  "%s takes the account's language back from another device",
+  async (path) => {
+    const { requests } = await openApp(path, {
+      memberships: [aMembership({ role: 'admin' })],
+      answers: {
+        'GET /me': jest.fn(() => USER).mockReturnValueOnce({ ...USER, locale: 'de' }),
+        'PATCH /me': USER,
+      },
+    });
+    const changes = requests.filter(({ route }) => route === 'PATCH /me');
+    expect(changes).toMatchObject([{ body: { locale: 'en' } }]);
+  },
+);

@@ -1,4 +1,5 @@
 import { usePagedRead } from '../../lib/reads';
+import { useFreshUser } from '../settings/api';
 
 const MEMBER_PAGE = 10;
 
@@ -14,11 +15,14 @@ const entities = [
   'announcement',
 ];
 
+function useEntries(path, params) {
+  // The API words them in the account's language, which another device may have changed.
+  useFreshUser();
+  return usePagedRead(path, { params, entities });
+}
+
 export const useAssociationHistory = (associationId) =>
-  usePagedRead(`/associations/${associationId}/history`, { entities });
+  useEntries(`/associations/${associationId}/history`);
 
 export const useMembershipHistory = (membershipId) =>
-  usePagedRead(`/memberships/${membershipId}/history`, {
-    params: { limit: MEMBER_PAGE },
-    entities,
-  });
+  useEntries(`/memberships/${membershipId}/history`, { limit: MEMBER_PAGE });
