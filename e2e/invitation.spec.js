@@ -32,7 +32,8 @@ async function printPoster(page, button) {
 
 test('registering an association makes its admin and an active code', async ({ api, open }) => {
   const founder = await api.signIn();
-  const page = await open(founder);
+  const aboveKeyboard = { width: 390, height: 420 };
+  const page = await open(founder, '/', { viewport: aboveKeyboard });
   await page.getByRole('link', { name: 'Register association' }).click();
 
   await page.getByLabel('Association name').fill('Grădina Copou');
@@ -46,6 +47,7 @@ test('registering an association makes its admin and an active code', async ({ a
   await expect(page.getByRole('alert')).toHaveCount(0);
   await press(page, 'Continue');
 
+  await expect(page.getByRole('heading', { name: 'Paying for parking' })).toBeInViewport();
   await expect(page.getByLabel('Price per month')).toHaveValue('50');
   await page.getByLabel('Price per month').fill('49,90');
   await page.getByLabel('IBAN').fill('ro49 aaaa 1b31 0075 9384 0000');

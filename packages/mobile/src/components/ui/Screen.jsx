@@ -30,6 +30,7 @@ export const ListEndSpace = createContext(GUTTER);
  * @param {boolean} [props.scroll] False when the child is a list that scrolls by itself.
  * @param {boolean} [props.refresh] False for a form, which has nothing to pull for.
  * @param {boolean} [props.wide] Takes a laptop's full width, for a table.
+ * @param {string} [props.step] Names the part of a form that is on show. Each starts at its top.
  */
 export function Screen({
   header,
@@ -38,6 +39,7 @@ export function Screen({
   refresh = true,
   wide,
   dirty,
+  step,
   children,
   ...heading
 }) {
@@ -74,6 +76,7 @@ export function Screen({
         </View>
         {scroll ? (
           <ScrollView
+            key={step}
             keyboardShouldPersistTaps="handled"
             refreshControl={refresh ? refreshControl : undefined}
             contentContainerStyle={{ flexGrow: 1, paddingBottom: endSpace }}

@@ -80,6 +80,7 @@ export function RegistrationSteps() {
       back={index === 0 || (() => setIndex(index - 1))}
       dirty={form.formState.isDirty}
       refresh={false}
+      step={name}
       label={t('step', { step: index + 1, steps: STEPS.length })}
       title={t('access.register')}
       footer={
