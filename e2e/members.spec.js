@@ -73,7 +73,7 @@ test('on a laptop the members are a table that works from the keyboard, and expo
   const { admin } = await livedInAssociation(api);
   const page = await open(admin, '/admin/members', LAPTOP);
   await expect(page.getByRole('row', { name: 'Andrei Dobre' }).getByRole('cell')).toHaveText([
-    /Andrei DobreSc\. B, ap\. 31 · 07\d\d/,
+    /Andrei DobreSc\.\sB, ap\.\s31 · 07\d\d/,
     'B 310 ADB',
     /^Until/,
     '',

@@ -1,6 +1,6 @@
 import { adminLine, mostUrgent } from '../src/features/home/facts';
 import { explainError, explainField } from '../src/lib/errors';
-import { formatDay, formatDaysAgo, formatMoment, formatRon } from '../src/lib/format';
+import { formatDay, formatDaysAgo, formatMoment, formatRon, joinFacts } from '../src/lib/format';
 import { i18n } from '../src/lib/i18n';
 import { aMembership } from './support/people';
 
@@ -22,6 +22,12 @@ test.each([
     formatDaysAgo('2027-01-07'),
     formatRon(1047.9).replace(/\s/g, ' '),
   ]).toEqual(expected);
+});
+
+test('facts leave out what is missing, and keep each part of a flat on one line', () => {
+  expect(joinFacts('Dr. Pop', null, 'Bl. A, sc. B, ap. 3')).toBe(
+    'Dr. Pop · Bl.\u00a0A, sc.\u00a0B, ap.\u00a03',
+  );
 });
 
 test('an error is told by its limit, by its code in any feature, or else in general words', () => {

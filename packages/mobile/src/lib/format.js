@@ -63,5 +63,12 @@ export function formatRon(amount) {
   return `${numberFormat(i18n.language, decimals).format(amount)}\u00a0RON`;
 }
 
-/** "Admin · Ap. 17", leaving out what is missing. */
-export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
+/** An address that is too long for its line breaks before the @. */
+export const formatEmail = (email) => email.replace('@', '\u200b@');
+
+/** "Admin · Ap. 17", leaving out what is missing. No line ends in a flat's "Ap.". */
+export const joinFacts = (...facts) =>
+  facts
+    .filter(Boolean)
+    .join(' · ')
+    .replace(/\b(ap|bl|sc)\. /gi, '$1.\u00a0');

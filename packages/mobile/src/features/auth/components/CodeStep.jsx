@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, CodeBoxes, FieldFrame, Text } from '../../../components/ui';
+import { formatEmail } from '../../../lib/format';
 import { toastDone } from '../../../lib/toast';
 import { useCodeSignIn, useRequestCode } from '../api';
 import { Step } from './Step';
@@ -78,7 +79,7 @@ export function CodeStep({ email, onBack }) {
   }
 
   return (
-    <Step title={t('code.title')} text={t('code.text', { email })}>
+    <Step title={t('code.title')} text={t('code.text', { email: formatEmail(email) })}>
       <FieldFrame label={t('code.label')} error={error}>
         <CodeBoxes
           key={round}

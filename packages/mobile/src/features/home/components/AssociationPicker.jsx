@@ -23,10 +23,7 @@ import { joinFacts } from '../../../lib/format';
 import { useHasLargeText } from '../../../theme';
 
 const standing = (t, { status, unitLabel }, role) =>
-  joinFacts(
-    status === 'pending' ? t('picker.pending') : t(`roles.${role}`),
-    unitLabel?.replaceAll('. ', '.\u00a0'),
-  );
+  joinFacts(status === 'pending' ? t('picker.pending') : t(`roles.${role}`), unitLabel);
 
 function PickerSheet({ onClose }) {
   const { t } = useTranslation('home');

@@ -2,6 +2,7 @@ import { profileSchema, spacePhone } from '@ograda/shared/accounts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Button, Row, RowGroup, Sheet, TextField } from '../../../components/ui';
+import { formatEmail } from '../../../lib/format';
 import { useSchemaForm } from '../../../lib/writes';
 import { useChangeUser } from '../api';
 
@@ -57,7 +58,8 @@ function ProfileSheet({ user, onClose }) {
 
 export function OwnProfile({ user }) {
   const [editing, setEditing] = useState(false);
-  const contacts = [user.email, user.phone && spacePhone(user.phone)].filter(Boolean);
+  const { email, phone } = user;
+  const contacts = [email && formatEmail(email), phone && spacePhone(phone)].filter(Boolean);
   return (
     <>
       <RowGroup>
