@@ -4,6 +4,7 @@ import { JsonText } from './json-text.js';
 import { refuseAsUnavailable } from './refusal.js';
 import { remembered } from './remembered.js';
 import { digestOf } from './secrets.js';
+import { cutSilentConnections } from './silent-connections.js';
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, (text) => text);
@@ -70,7 +71,6 @@ export function connectDatabase(config, log) {
     connectionTimeoutMillis: 5000,
     idleTimeoutMillis: 300_000,
     statement_timeout: 25_000,
-    query_timeout: 30_000,
     idle_in_transaction_session_timeout: 30_000,
     options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     types,
@@ -78,6 +78,7 @@ export function connectDatabase(config, log) {
   // A cut connection ends the process unless both the pool and the client have a listener.
   const noteLoss = (err) => log.warn({ err }, 'database connection lost');
   pool.on('error', () => {}).on('connect', (client) => client.on('error', noteLoss));
+  cutSilentConnections(pool, 30_000);
 
   const db = queriesOn(pool);
   const announcer = createAnnouncer(db, log);

@@ -16,6 +16,9 @@ export const liveUpdatesPlugin = fp(async (app, { config, log, db, clock }) => {
     maxHttpBufferSize: 1024,
   });
 
+  // Each socket would otherwise keep the HTTP request that opened it.
+  io.engine.on('connection', (transport) => (transport.request = null));
+
   io.use(async (socket, next) => {
     try {
       const { token } = socket.handshake.auth;
