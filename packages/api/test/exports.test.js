@@ -33,6 +33,12 @@ test('payments open in a Romanian Excel, and only money that counts adds up', as
   ]);
 });
 
+test('a sheet comes in the language asked for, whatever the account last used', async () => {
+  const admin = await api.newAdmin({ locale: 'de' });
+  const sheet = await admin.read(`/associations/${admin.associationId}/payments.csv?locale=ro`);
+  assert.match(String(sheet), /^\ufeffData inițierii;/);
+});
+
 test('members’ names, flats, phones and plates stay text', async () => {
   const admin = await api.newAdmin({ name: 'Zoe Marin', locale: 'en' });
   for (const name of ['+1', '-2+3', '=1+1', '@SUM(A1)']) {

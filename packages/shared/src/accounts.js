@@ -11,7 +11,7 @@ export const SIGN_IN_CODE_LENGTH = 6;
 
 const withoutMarks = (typed) => typed.replace(/\p{Cf}/gu, '');
 
-const localeField = z.enum(LOCALE_CODES);
+export const localeField = z.enum(LOCALE_CODES);
 
 const emailField = z
   .string()

@@ -1,3 +1,4 @@
+import { localeField } from '@ograda/shared/accounts';
 import { z } from 'zod';
 import { findLocale } from '../auth/users.js';
 import { allow } from '../lib/access-rules.js';
@@ -17,12 +18,13 @@ export async function routes(app, { db, clock }) {
     app.get(`/associations/:id/${name}`, {
       config: { access: allow.admin('associations') },
       schema: {
-        summary: `${of}, as CSV for a Romanian Excel, in the caller's language`,
+        summary: `${of}, as CSV for a Romanian Excel, in \`locale\` or else the caller's language`,
+        querystring: z.object({ locale: localeField.optional() }),
         produces: ['text/csv'],
         response: { 200: z.file() },
       },
-      async handler({ params, caller }, reply) {
-        const locale = await findLocale(db, caller.userId);
+      async handler({ params, query, caller }, reply) {
+        const locale = query.locale ?? (await findLocale(db, caller.userId));
         const word = remembered((key) => phrase(locale, `sheet.${key}`));
         const cells = Object.values(columns);
         return sendCsv(reply, {

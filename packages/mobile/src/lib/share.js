@@ -26,5 +26,9 @@ export async function shareApiFile(path, { name, type, params }) {
   await handOverFile(await fetchBytes(path, params), { name: asFileName(name), type });
 }
 
+/** The same for a spreadsheet, in this device's language. */
+export const shareApiSheet = (path, name) =>
+  shareApiFile(path, { name: `${name}.csv`, type: 'text/csv', params: { locale: i18n.language } });
+
 /** Opens an `html` template as an A4 PDF in the share sheet; a browser prints it. */
 export const shareAsPdf = (page, { name }) => handOverPage(String(page), asFileName(name));

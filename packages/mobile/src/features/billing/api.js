@@ -4,7 +4,7 @@ import { reportCrash } from '../../lib/crash-reports';
 import { AppError, isWithheld } from '../../lib/errors';
 import { queryClient, refreshEntities } from '../../lib/query-client';
 import { usePagedRead, useRead } from '../../lib/reads';
-import { shareApiFile } from '../../lib/share';
+import { shareApiSheet } from '../../lib/share';
 import { useWrite } from '../../lib/writes';
 import { usePaymentGateway } from './payment-gateway';
 
@@ -19,10 +19,7 @@ export const useAssociationPayments = (associationId, params) =>
   usePagedRead(`/associations/${associationId}/payments`, { params, entities });
 
 export const sharePaymentSheet = (associationId, name) =>
-  shareApiFile(`/associations/${associationId}/payments.csv`, {
-    name: `${name}.csv`,
-    type: 'text/csv',
-  });
+  shareApiSheet(`/associations/${associationId}/payments.csv`, name);
 
 export const useMonthlyTotals = (associationId) =>
   useRead(`/associations/${associationId}/payment-totals`, { entities: ['payment'] });

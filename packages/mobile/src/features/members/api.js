@@ -1,7 +1,7 @@
 import { ageMembership } from '@ograda/shared/ageing';
 import { api } from '../../lib/api';
 import { usePagedRead, useRead } from '../../lib/reads';
-import { shareApiFile } from '../../lib/share';
+import { shareApiSheet } from '../../lib/share';
 import { useAged } from '../../lib/use-aged';
 import { useWrite } from '../../lib/writes';
 
@@ -35,4 +35,4 @@ export const useChangeMembership = (id, options) =>
   });
 
 export const shareMemberSheet = (associationId, name) =>
-  shareApiFile(`${listOf(associationId)}.csv`, { name: `${name}.csv`, type: 'text/csv' });
+  shareApiSheet(`${listOf(associationId)}.csv`, name);
