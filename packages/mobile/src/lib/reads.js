@@ -46,11 +46,13 @@ export function usePagedRead(
   const online = useOnline();
   const { first, last, onRowsInView } = useNearPages(params.limit);
 
-  function readPage({ client, queryKey, pageParam, signal }) {
+  function readPage(context) {
+    const { client, queryKey, pageParam } = context;
     const loaded = client.getQueryData(queryKey);
     const place = loaded?.pages[first] ? loaded.pageParams.indexOf(pageParam) : -1;
     if (place >= 0 && place < first) return { ...loaded.pages[place], skipped: true };
-    return api.get(path, { params: { ...params, cursor: pageParam }, signal });
+    // Reading the signal adds a listener to it, which a skipped page does not need.
+    return api.get(path, { params: { ...params, cursor: pageParam }, signal: context.signal });
   }
 
   const query = useInfiniteQuery({
