@@ -15,12 +15,12 @@ export function createDiskFiles({ FILES_DIR }) {
 
   return {
     /** Once this resolves the whole file survives a power cut; until then, none of it shows. */
-    async write(path, buffer) {
+    async write(path, content) {
       const file = locate(path);
       const partial = partialOf(file);
       const firstCreated = await mkdir(dirname(file), { recursive: true, mode: 0o700 });
       try {
-        await writeFile(partial, buffer, { mode: 0o600, flush: true });
+        await writeFile(partial, content, { mode: 0o600, flush: true });
         await rename(partial, file);
       } catch (error) {
         await rm(partial, { force: true });

@@ -1,6 +1,6 @@
 import { SUBSCRIPTION_STATUS } from '../billing/sql.js';
 
-const PAGE_ROWS = 1000;
+const PAGE_ROWS = 500;
 const BEFORE_ALL_MEMBERS = { sortName: '', id: '00000000-0000-0000-0000-000000000000' };
 
 async function* pagesOf(readAfter) {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
 import { fileTypeFromFile } from 'file-type';
 import { DAY, HOUR } from '../lib/clock.js';
 import { isIdClaimed } from '../lib/creations.js';
@@ -30,8 +30,13 @@ async function planUpload(source, { folder, accepts, thumbnails }) {
   return { source, path, paths, contentType: isPdf ? PDF : 'image/jpeg' };
 }
 
+/** Opens the file only once it is read, so that a failure before then leaves nothing open. */
+async function* chunksOf(path) {
+  yield* createReadStream(path);
+}
+
 async function writeUpload(files, { source, paths: [path, thumbnailPath], contentType }) {
-  const content = await (contentType === PDF ? readFile(source) : cleanPicture(source));
+  const content = contentType === PDF ? chunksOf(source) : await cleanPicture(source);
   await files.write(path, content).catch(refuseAsUnavailable);
   if (!thumbnailPath) return;
   await files.write(thumbnailPath, await thumbnailOf(content)).catch(refuseAsUnavailable);
