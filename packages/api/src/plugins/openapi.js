@@ -3,6 +3,7 @@ import fp from 'fastify-plugin';
 import { z } from 'zod';
 import { allow } from '../lib/access-rules.js';
 import { REFUSAL_CODES } from '../lib/refusal.js';
+import { VERSION } from '../lib/version.js';
 
 const WHO = {
   anyone: 'Anyone',
@@ -60,7 +61,7 @@ export const openApiPlugin = fp(async (app) => {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Ograda API', version: '1.0.0' },
+      info: { title: 'Ograda API', version: VERSION },
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },
     transform: describeRoute,

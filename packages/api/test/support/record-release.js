@@ -1,7 +1,8 @@
 // Records this version's stored data, and what the API answers from it, for upgrades.test.js.
 import { execFileSync } from 'node:child_process';
-import { cp, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdir, rm, writeFile } from 'node:fs/promises';
 import { test } from 'node:test';
+import { VERSION } from '../../src/lib/version.js';
 import { startApi } from './api.js';
 import { bodyOf } from './client.js';
 import { furnishHousehold, listRoutes } from './household.js';
@@ -9,8 +10,7 @@ import { parkingSteps } from './parking.js';
 import { payByTestCard, payForAllFlats } from './payments.js';
 import { confirmStatement, statementOf } from './statements.js';
 
-const { version } = JSON.parse(await readFile(new URL('../../package.json', import.meta.url)));
-const folder = new URL(`../fixtures/releases/${version}/`, import.meta.url);
+const folder = new URL(`../fixtures/releases/${VERSION}/`, import.meta.url);
 const api = await startApi();
 
 async function payInEveryWay({ admin, resident, ids }) {
@@ -21,7 +21,7 @@ async function payInEveryWay({ admin, resident, ids }) {
   await payForAllFlats(admin);
 }
 
-await test(`record ${version}`, async () => {
+await test(`record ${VERSION}`, async () => {
   const household = await furnishHousehold(api);
   await payInEveryWay(household);
   await parkingSteps(api).letGateLearn();
