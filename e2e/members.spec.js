@@ -1,5 +1,6 @@
 import { text } from 'node:stream/consumers';
 import { expect, expectAccessible, test } from './support/journey.js';
+import { BLANK_PAGE } from './support/web-server.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const LAPTOP = { viewport: { width: 1280, height: 720 }, hasTouch: false };
@@ -164,13 +165,19 @@ test('what an admin decides about members is in the history, with who did it', a
   await expect(page.getByText('No longer a member')).toBeVisible();
 });
 
-test('a list that was seen before still loads on scroll', async ({ api, open }) => {
+test('a list that was seen before loads on scroll, even with no idle time', async ({
+  api,
+  open,
+}) => {
   const admin = await api.newAdmin();
   const list = `/associations/${admin.associationId}/memberships`;
   for (let flat = 10; flat <= 60; flat += 1) {
     await admin.post(list, { name: `Vecin ${flat}`, unitLabel: `Ap. ${flat}` });
   }
-  const page = await open(admin, '/admin/members');
+  const page = await open(admin, BLANK_PAGE, { hasTouch: false });
+  // Chromium may give none for as long as a wheel turns.
+  await page.addInitScript(() => (window.requestIdleCallback = () => 1));
+  await page.goto('/admin/members');
   await page.getByRole('searchbox').fill('vecin 10');
   await expect(memberRows(page)).toHaveText([/Vecin 10/]);
   await page.getByRole('button', { name: 'Clear' }).click();

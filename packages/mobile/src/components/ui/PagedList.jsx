@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, Platform, View } from 'react-native';
 import { useColors, useIsWide } from '../../theme';
 import { Button } from './Button';
+import { PACE } from './list-pace';
 import { ListCell, ListDrawing, renderListRow } from './ListCell';
 import { hasAnswer, QueryView } from './QueryView';
 import { GUTTER, ListEndSpace } from './Screen';
@@ -12,17 +13,6 @@ import { SCREENFUL, useDeferredRows } from './use-deferred-rows';
 import { useRefreshControl } from './use-refresh';
 
 const NO_ROWS = [];
-
-// A browser draws rows on the thread that also answers keys, so it takes fewer and more often.
-const PACE = Platform.select({
-  web: {
-    windowSize: 3,
-    maxToRenderPerBatch: 2,
-    updateCellsBatchingPeriod: 4,
-    scrollEventThrottle: 8,
-  },
-  default: { windowSize: 5, maxToRenderPerBatch: 4 },
-});
 
 // As a flex box, it would lay all its rows out again whenever one is added.
 const STACK = Platform.select({ web: { display: 'block' } });
