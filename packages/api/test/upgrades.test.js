@@ -13,10 +13,15 @@ function trimTo(shape, value) {
   return Object.fromEntries(Object.keys(shape).map((key) => [key, trimTo(shape[key], value[key])]));
 }
 
+// All start before any test does: the file's APIs stop as soon as no test is waiting to run.
+const releases = [];
 for (const version of await readdir(RELEASES)) {
   const file = (name) => new URL(`${version}/${name}`, RELEASES);
   const api = await startApi({}, { dump: await readFile(file('database.sql'), 'utf8') });
+  releases.push({ version, file, api });
+}
 
+for (const { version, file, api } of releases) {
   test(`what ${version} stored opens whole, and can be added to`, async () => {
     const { now, answers } = JSON.parse(await readFile(file('answers.json')));
     await cp(file('files'), api.config.FILES_DIR, { recursive: true });
